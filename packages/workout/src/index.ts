@@ -1,0 +1,18 @@
+export * from "./calendar";
+export * from "./duplicates";
+export * from "./figures";
+export * from "./geo";
+export * from "./identity";
+export * from "./limits";
+export * from "./privacy";
+export * from "./random";
+export * from "./settle";
+export * from "./streak";
+export * from "./totals";
+export * from "./track/outline";
+export * from "./track/pack";
+export * from "./track/track";
+export * from "./workout";
+export { offsetInZone } from "./time-zone";
+export type { Split } from "./track/measure";
+export { judgeStep, type Step } from "./track/steps";
