@@ -1,0 +1,7 @@
+export {
+  draftOf,
+  type PlannedWorkout,
+  sampleHistory,
+  type SampleOptions,
+  standardHistory,
+} from "./history";
