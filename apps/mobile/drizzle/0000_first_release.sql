@@ -1,0 +1,72 @@
+CREATE TABLE `cities` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`name` text PRIMARY KEY NOT NULL,
+	`value_json` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `routes` (
+	`workout_id` text PRIMARY KEY NOT NULL,
+	`start_lat` real NOT NULL,
+	`start_lon` real NOT NULL,
+	`end_lat` real NOT NULL,
+	`end_lon` real NOT NULL,
+	`outline` blob NOT NULL,
+	`splits_json` text NOT NULL,
+	FOREIGN KEY (`workout_id`) REFERENCES `workouts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `tracks` (
+	`workout_id` text PRIMARY KEY NOT NULL,
+	`points` blob NOT NULL,
+	FOREIGN KEY (`workout_id`) REFERENCES `workouts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `veiled_outlines` (
+	`workout_id` text PRIMARY KEY NOT NULL,
+	`veil_key` text NOT NULL,
+	`outline` blob,
+	FOREIGN KEY (`workout_id`) REFERENCES `workouts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `workouts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`source_id` text NOT NULL,
+	`source_app` text NOT NULL,
+	`origin` text NOT NULL,
+	`type` text NOT NULL,
+	`type_chosen` integer DEFAULT false NOT NULL,
+	`start_ms` integer NOT NULL,
+	`end_ms` integer NOT NULL,
+	`utc_offset_minutes` integer NOT NULL,
+	`local_date` text NOT NULL,
+	`active_seconds` integer NOT NULL,
+	`distance_m` real,
+	`distance_stated` integer NOT NULL,
+	`energy_kcal` real,
+	`climb_m` real,
+	`has_route` integer NOT NULL,
+	`is_virtual` integer NOT NULL,
+	`hidden` integer NOT NULL,
+	`city_id` text,
+	`duplicate_of` text
+);
+--> statement-breakpoint
+CREATE INDEX `workouts_by_date` ON `workouts` (`local_date`);--> statement-breakpoint
+CREATE INDEX `workouts_by_start` ON `workouts` (`start_ms`);--> statement-breakpoint
+CREATE INDEX `workouts_by_distance` ON `workouts` (`type`,`distance_m`);--> statement-breakpoint
+CREATE INDEX `workouts_by_origin` ON `workouts` (`origin`);--> statement-breakpoint
+CREATE TABLE `veil_secret` (
+	`secret` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `zones` (
+	`id` text PRIMARY KEY NOT NULL,
+	`label` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`radius_m` integer NOT NULL
+);
