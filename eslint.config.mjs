@@ -7,7 +7,7 @@ export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "gallery", "apps/mobile/{ios,android,drizzle}"]),
   expo,
   {
-    files: ["**/*.{ts,tsx,mts}"],
+    files: ["**/*.{ts,tsx}"],
     rules: {
       // The type checker resolves imports, and knows about platform files and aliases.
       "import/no-unresolved": "off",

@@ -1,0 +1,42 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
+
+import { useTheme } from "@/src/components/theme/theme-scope";
+import { navigator, type StackRoutes } from "@/src/lib/routes";
+
+import { linking } from "./linking";
+import { guardScreen } from "./screen-guard";
+import { Services } from "./services";
+import { Tabs } from "./tabs";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootStack() {
+  const { scheme, colours } = useTheme();
+  const [isReady, setReady] = useState(false);
+  const base = scheme === "dark" ? DarkTheme : DefaultTheme;
+  const colors = {
+    ...base.colors,
+    primary: colours.accent,
+    background: colours.page,
+    card: colours.chrome,
+    text: colours.text,
+    border: colours.border,
+  };
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      linking={linking}
+      theme={{ ...base, colors }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+      </Stack.Navigator>
+      {isReady && <Services />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,11 @@
+/// <reference types="expo/types" />
+
+declare module "*.sql" {
+  const script: string;
+  export default script;
+}
+
+declare module "*.wasm" {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,82 @@
+import type { WorkoutType } from "@route-receipt/workout";
+
+import type { ThemeColour } from "@/src/features/settings/domain/settings";
+
+export type Scheme = "light" | "dark";
+
+const SURFACES = {
+  light: {
+    page: "#FFFFFF",
+    chrome: "#FFFFFF",
+    card: "#F5F5F5",
+    raised: "#E9E9EC",
+    border: "#E4E4E7",
+    text: "#171717",
+    muted: "#525252",
+    live: "#047857",
+    "on-live": "#FFFFFF",
+    error: "#C81E1E",
+    scrim: "#17171766",
+  },
+  dark: {
+    page: "#2B2D3A",
+    chrome: "#21222C",
+    card: "#343746",
+    raised: "#44475A",
+    border: "#44475A",
+    text: "#F8F8F2",
+    muted: "#BFBFC9",
+    live: "#34D399",
+    "on-live": "#10231C",
+    error: "#FF8A8A",
+    scrim: "#000000A6",
+  },
+} as const;
+
+export const ACCENTS: Record<ThemeColour, Record<Scheme, string>> = {
+  classic: { light: "#171717", dark: "#BD93F9" },
+  ember: { light: "#B93C0B", dark: "#FFB86C" },
+  ocean: { light: "#0B63B8", dark: "#8BE9FD" },
+  forest: { light: "#166534", dark: "#86EFAC" },
+  berry: { light: "#B0175C", dark: "#FF9BD5" },
+};
+
+const ON_ACCENT = { light: "#FFFFFF", dark: "#282A36" } as const;
+
+/** Each is dark enough for white text in light mode, and light enough for `on-accent` in dark. */
+export const TYPE_COLOURS: Record<Scheme, Record<WorkoutType, string>> = {
+  light: {
+    run: "#D92D20",
+    walk: "#B45309",
+    hike: "#15803D",
+    ride: "#1D63D8",
+    elliptical: "#0E7490",
+    strength: "#7E3AF2",
+    other: "#636370",
+  },
+  dark: {
+    run: "#FF7A70",
+    walk: "#FFB86C",
+    hike: "#5FD98A",
+    ride: "#7AB2FF",
+    elliptical: "#67DDF0",
+    strength: "#C9A5FF",
+    other: "#B4B4C2",
+  },
+};
+
+export type ColourToken = keyof (typeof SURFACES)[Scheme] | "accent" | "on-accent";
+export type Theme = {
+  scheme: Scheme;
+  colours: Record<ColourToken, string>;
+  typeColours: Record<WorkoutType, string>;
+};
+
+export function themeOf(scheme: Scheme, themeColour: ThemeColour): Theme {
+  const colours = {
+    ...SURFACES[scheme],
+    accent: ACCENTS[themeColour][scheme],
+    "on-accent": ON_ACCENT[scheme],
+  };
+  return { scheme, colours, typeColours: TYPE_COLOURS[scheme] };
+}

@@ -1,0 +1,36 @@
+export const commonStrings = {
+  tabs: { Home: "Home", Summaries: "Summaries", Wall: "Wall", Profile: "Profile" },
+  types: {
+    run: "Run",
+    walk: "Walk",
+    hike: "Hike",
+    ride: "Ride",
+    elliptical: "Elliptical",
+    strength: "Strength",
+    other: "Other",
+  },
+  periods: { day: "Day", week: "Week", month: "Month", year: "Year" },
+  allTypes: "All",
+  unknownCity: "Unknown",
+  back: "Back",
+  cancel: "Cancel",
+  close: "Close",
+  dismiss: "Dismiss",
+  done: "Done",
+  loading: "Loading",
+  retry: "Try again",
+  share: "Share",
+  proLabel: "{{label}}, Pro",
+  faults: {
+    cannotOpen: "Your workouts can't be opened",
+    cannotShow: "This can't be shown",
+    newerDatabase:
+      "They were saved by a newer version of Route Receipt. Update the app to open them. Nothing has been changed.",
+    secondTab:
+      "Route Receipt is already open in another tab. Close that one, then reload this page.",
+    storageFull:
+      "This device is out of storage, so that wasn't saved. Everything saved earlier is intact. Free some space and try again.",
+    tooManyWorkouts: "Route Receipt holds up to {{limit}} workouts, and this would be more.",
+    unexpected: "Something went wrong: {{cause}}",
+  },
+} as const;

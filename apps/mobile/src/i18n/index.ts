@@ -1,0 +1,27 @@
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+
+import { commonStrings } from "./common";
+
+/** One namespace for each feature, kept in that feature's strings.ts. */
+const english = {
+  common: commonStrings,
+};
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    defaultNS: "common";
+    resources: typeof english;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: "en",
+  resources: { en: english },
+  defaultNS: "common",
+  initAsync: false,
+  // React never reads a string as markup.
+  interpolation: { escapeValue: false },
+});

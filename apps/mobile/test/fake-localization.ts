@@ -1,0 +1,2 @@
+export const getLocales = () => [{ measurementSystem: "metric" }];
+export const getCalendars = () => [{ firstWeekday: 2 }];
