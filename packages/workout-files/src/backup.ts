@@ -1,0 +1,134 @@
+import {
+  LIMITS,
+  ORIGINS,
+  outlineOf,
+  packTrack,
+  type Route,
+  type SettledWorkout,
+  stableId,
+  unpackTrack,
+  type Workout,
+  WORKOUT_TYPES,
+} from "@route-receipt/workout";
+import { strFromU8, strToU8 } from "fflate";
+import { z } from "zod";
+
+import { type Chunks, decoded } from "./containers/chunks";
+import type { Reading } from "./reading";
+import { Unreadable } from "./skips";
+import { BACKUP_FORMAT } from "./sniff";
+
+// JSON Lines: a header, a line for each workout, and a footer. docs/importing.md describes it.
+
+const VERSION = 1;
+
+const amount = z.number().nonnegative();
+const splits = z.array(z.object({ distanceM: amount, seconds: amount, partial: z.boolean() }));
+const workoutSchema = z.object({
+  id: z.string(),
+  sourceId: z.string(),
+  sourceApp: z.string(),
+  origin: z.enum(ORIGINS),
+  type: z.enum(WORKOUT_TYPES),
+  startMs: z.int().nonnegative(),
+  endMs: z.int().nonnegative(),
+  utcOffsetMinutes: z.int(),
+  localDate: z.iso.date(),
+  activeSeconds: amount,
+  distanceM: amount.nullable(),
+  distanceStated: z.boolean(),
+  energyKcal: amount.nullable(),
+  climbM: amount.nullable(),
+  hasRoute: z.boolean(),
+  virtual: z.boolean(),
+  hidden: z.boolean(),
+  cityId: z.string().nullable(),
+  cityName: z.string().nullable(),
+  duplicateOf: z.string().nullable(),
+}) satisfies z.ZodType<Workout>;
+
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
+const lineSchema = z.union([
+  z.object({ end: z.literal(true) }),
+  z.object({
+    workout: workoutSchema.refine(({ id, sourceId }) => id === stableId(sourceId)),
+    route: z.object({ track: z.string(), splits: z.object({ km: splits, mi: splits }) }).nullable(),
+  }),
+]);
+
+const lineOf = (value: object): string => `${JSON.stringify(value)}\n`;
+
+/** Gives the file a line at a time, so that only one route is ever in memory. Nothing is masked. */
+export async function* writeBackup(
+  workouts: AsyncIterable<SettledWorkout> | Iterable<SettledWorkout>,
+): AsyncIterable<string> {
+  yield lineOf({ format: BACKUP_FORMAT, version: VERSION });
+  for await (const { workout, route } of workouts) {
+    yield lineOf({
+      workout,
+      route: route && {
+        track: btoa(strFromU8(packTrack(route.track), true)),
+        splits: route.splits,
+      },
+    });
+  }
+  yield lineOf({ end: true });
+}
+
+async function* linesOf(chunks: Chunks): AsyncIterable<string> {
+  let unfinished = "";
+  for await (const piece of decoded(chunks)) {
+    const [rest, ...fresh] = piece.split("\n");
+    unfinished += rest;
+    for (const line of fresh) {
+      yield unfinished;
+      unfinished = line;
+    }
+    if (unfinished.length > LIMITS.workoutFileBytes) throw new Unreadable("tooLarge");
+  }
+  // Without its newline, only the footer can be told to be whole.
+  if (unfinished.trim() === lineOf({ end: true }).trim()) yield unfinished;
+}
+
+function routeFrom(saved: Pick<Route, "splits"> & { track: string }): Route {
+  const track = unpackTrack(strToU8(atob(saved.track), true));
+  const { lat, lon, timeMs, segmentStarts } = track;
+  const isSound =
+    segmentStarts[0] === 0 &&
+    lat.length <= LIMITS.pointsPerWorkout &&
+    segmentStarts.every((start, i) => start < (segmentStarts[i + 1] ?? lat.length)) &&
+    lat.every((_, i) => Math.abs(lat[i]) <= 90 && Math.abs(lon[i]) <= 180 && timeMs[i] > 0);
+  if (!isSound) throw new Unreadable("damaged");
+  return { track, outline: outlineOf(track), splits: saved.splits };
+}
+
+/** A damaged line costs only its own workout. */
+export async function* readBackup(file: string, chunks: Chunks): AsyncIterable<Reading> {
+  let lineNumber = 0;
+  let hasEnded = false;
+  for await (const text of linesOf(chunks)) {
+    if (++lineNumber === 1) {
+      if (headerSchema.parse(JSON.parse(text)).version > VERSION)
+        throw new Unreadable("newerBackup");
+      continue;
+    }
+    if (text.trim() === "") continue;
+    let restored: SettledWorkout;
+    try {
+      const line = lineSchema.parse(JSON.parse(text));
+      hasEnded = "end" in line;
+      if ("end" in line) continue;
+      const route = line.route && routeFrom(line.route);
+      // Which copies are duplicates is worked out again among the workouts that they join.
+      restored = {
+        workout: { ...line.workout, hasRoute: route !== null, duplicateOf: null },
+        route,
+      };
+    } catch {
+      yield { file, reason: "damaged", detail: `line ${lineNumber}` };
+      continue;
+    }
+    yield { file, restored };
+  }
+  if (!hasEnded) throw new Unreadable("cutOff");
+}
