@@ -4,7 +4,7 @@ export const UNITS = ["km", "mi"] as const;
 export type Units = (typeof UNITS)[number];
 
 export const METRES_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_FOOT = 0.3048;
 
 /** Under this, a distance is GPS noise: it has no pace and makes no split. */
 export const MIN_MEASURABLE_M = 10;

@@ -1,0 +1,6 @@
+export { PackError, type PackFault, type ReadRange } from "./archive";
+export { type Atlas, openAtlas } from "./atlas";
+export { type BaseMap, loadBaseMap } from "./base-map";
+export { drawCredits, drawScaleBar, MAP_CREDITS } from "./furniture";
+export { inspectPack, type PackFacts } from "./inspect-pack";
+export { MAP_PALETTES } from "./style";

@@ -1,0 +1,110 @@
+import type { Bounds } from "@route-receipt/workout";
+
+import { type Point, type Rect, toScreen, type Viewport } from "../camera";
+import { lettering, letteringWidth } from "../drawing/lettering";
+import type { Drawing, PathMark } from "../drawing/marks";
+import type { WallTheme } from "../look";
+import type { Spread } from "./atlas";
+import { MAP_PALETTES, metresPerPoint } from "./style";
+import type { MapPlace } from "./tile";
+
+/** The rectangle is the text's own, in screen points. */
+export type Label = Rect & { text: string; place: MapPlace };
+
+/** Kept clear around a label. It is generous, since the map is a ground for routes and no gazetteer. */
+const CLEARANCE = { x: 20, y: 22 };
+/** The bottom margin is where the scale bar and the credits go. */
+const MARGIN = { side: 6, bottom: 36 };
+const MIN_LABELLED_WIDTH = 160;
+const POINTS_PER_LABEL = 16_000;
+const DISTRICT_METRES_PER_POINT = 70;
+const HALO_WIDTH = 2.6;
+
+function heightOf({ kind, population }: MapPlace): number {
+  if (kind === "district") return 10;
+  return population >= 500_000 ? 15 : population >= 50_000 ? 13 : 11;
+}
+
+function holds({ minX, minY, maxX, maxY }: Bounds, { x, y }: Point): boolean {
+  return x >= minX && x < maxX && y >= minY && y < maxY;
+}
+
+function covers({ bounds, tiles }: Spread, point: Point): boolean {
+  return (
+    holds(bounds, point) &&
+    tiles.some(({ tile, shift }) => holds(tile.bounds, { x: point.x - shift, y: point.y }))
+  );
+}
+
+/** Each place comes from the topmost archive that covers it. */
+function placesIn(spreads: readonly Spread[], viewport: Viewport): MapPlace[] {
+  const showsDistricts = metresPerPoint(viewport) < DISTRICT_METRES_PER_POINT;
+  const places: MapPlace[] = [];
+  spreads.forEach(({ bounds, tiles }, depth) => {
+    const above = spreads.slice(depth + 1);
+    for (const { tile, shift } of tiles) {
+      for (const listed of tile.places) {
+        if (listed.kind === "district" && !showsDistricts) continue;
+        const place = shift === 0 ? listed : { ...listed, x: listed.x + shift };
+        if (holds(bounds, place) && !above.some((spread) => covers(spread, place)))
+          places.push(place);
+      }
+    }
+  });
+  return places;
+}
+
+function crowds(a: Rect, b: Rect): boolean {
+  return (
+    a.x < b.x + b.width + CLEARANCE.x &&
+    b.x < a.x + a.width + CLEARANCE.x &&
+    a.y < b.y + b.height + CLEARANCE.y &&
+    b.y < a.y + a.height + CLEARANCE.y
+  );
+}
+
+/** The larger place wins a collision, and no label is cut by the picture's edge. */
+export function placeLabels(spreads: readonly Spread[], viewport: Viewport): Label[] {
+  if (viewport.width < MIN_LABELLED_WIDTH) return [];
+  const limit = (viewport.width * viewport.height) / POINTS_PER_LABEL;
+  const field: Bounds = {
+    minX: MARGIN.side,
+    minY: MARGIN.side,
+    maxX: viewport.width - MARGIN.side,
+    maxY: viewport.height - MARGIN.bottom,
+  };
+  const candidates = placesIn(spreads, viewport)
+    .filter((place) => holds(field, toScreen(viewport, place)))
+    .sort((a, b) => b.population - a.population);
+  const labels: Label[] = [];
+
+  for (const place of candidates) {
+    if (labels.length >= limit) break;
+    const middle = toScreen(viewport, place);
+    if (labels.some((label) => crowds(label, { ...middle, width: 0, height: 0 }))) continue;
+
+    const text = place.kind === "district" ? place.name.toUpperCase() : place.name;
+    const height = heightOf(place);
+    const width = letteringWidth(text, height);
+    // Near a side a label slides inwards, which still leaves it over its place.
+    const x = Math.max(field.minX, Math.min(field.maxX - width, middle.x - width / 2));
+    const label = { text, place, x, y: Math.max(field.minY, middle.y - height / 2), width, height };
+    if (
+      x + width <= field.maxX &&
+      !labels.some((other) => other.text === text || crowds(other, label))
+    )
+      labels.push(label);
+  }
+  return labels;
+}
+
+/** A halo in the land's colour keeps lettering legible over routes and shores. */
+export function haloed(mark: PathMark, theme: WallTheme): PathMark[] {
+  const strokeWidth = HALO_WIDTH + (mark.strokeWidth ?? 0);
+  return [{ d: mark.d, stroke: MAP_PALETTES[theme].land, strokeWidth, opacity: 0.85 }, mark];
+}
+
+export function* drawLabels(labels: readonly Label[], theme: WallTheme): Drawing {
+  for (const { text, place, x, y, height } of labels)
+    yield* haloed(lettering(text, MAP_PALETTES[theme][place.kind], { x, y, height }), theme);
+}
