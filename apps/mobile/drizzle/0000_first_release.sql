@@ -1,6 +1,16 @@
 CREATE TABLE `cities` (
 	`id` text PRIMARY KEY NOT NULL,
-	`name` text NOT NULL
+	`name` text NOT NULL,
+	`region` text
+);
+--> statement-breakpoint
+CREATE TABLE `city_areas` (
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`name` text,
+	`region` text,
+	`city_id` text,
+	FOREIGN KEY (`city_id`) REFERENCES `cities`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE TABLE `settings` (
