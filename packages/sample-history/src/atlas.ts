@@ -6,8 +6,8 @@ import { buildNetwork, type Network } from "./network";
 
 /** How often an outing leaves the favourites, and how far it then goes. */
 const WANDERING: Partial<Record<Outing, { share: number; minM: number; maxM: number }>> = {
-  easy: { share: 0.5, minM: 4500, maxM: 10_000 },
-  long: { share: 0.4, minM: 12_000, maxM: 17_000 },
+  easy: { share: 0.6, minM: 3800, maxM: 7600 },
+  long: { share: 0.4, minM: 10_500, maxM: 15_000 },
   walk: { share: 0.5, minM: 2200, maxM: 4200 },
 };
 

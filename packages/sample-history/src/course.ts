@@ -1,7 +1,7 @@
-import type { Position, Random } from "@route-receipt/workout";
+import { type Position, RADIANS_PER_DEGREE, type Random } from "@route-receipt/workout";
 
 import type { Itinerary } from "./cities/city";
-import { type Link, nearestNode, type Network } from "./network";
+import { type Link, nearestNode, type Network, type Node } from "./network";
 import { between, gapM, originOf, type Point, readPlot, stepFrom } from "./plane";
 import { routeThrough } from "./router";
 
@@ -15,6 +15,7 @@ export type Mark = Point & {
 /** The true line of a workout, before time and GPS are added. */
 export type Course = { origin: Position; marks: Mark[]; lengthM: number };
 
+const RING_PLACES = 7;
 const CORNER_M = 14;
 const CURVE_M = 220;
 const CURVE_STEP_M = 18;
@@ -41,7 +42,7 @@ function marksAlong(route: Link[]): Mark[] {
     });
     if (!before || !next) return [mark(corner, corner.altM)];
 
-    const reachM = way.kind === "path" && next.way.kind === "path" ? CURVE_M : CORNER_M;
+    const reachM = way.kind === "path" && next.way === way ? CURVE_M : CORNER_M;
     const [entry, exit] = [before, next.to].map((side) => {
       const share = Math.min(0.5, reachM / gapM(corner, side));
       return {
@@ -86,43 +87,64 @@ function lapsAround(
   ).flat();
 }
 
-function courseOf({ city }: Network, marks: Mark[]): Course {
-  const lengthM = marks.reduce((sum, mark, index) => sum + gapM(marks[index - 1] ?? mark, mark), 0);
-  return { origin: originOf(city), marks, lengthM };
+function courseOf({ city }: Network, marks: Mark[], stopAtM = Infinity): Course {
+  let lengthM = 0;
+  let count = 1;
+  for (; count < marks.length && lengthM < stopAtM; count++)
+    lengthM += gapM(marks[count - 1], marks[count]);
+  return { origin: originOf(city), marks: marks.slice(0, count), lengthM };
 }
 
-export function plannedCourse(network: Network, { via, finish, oval }: Itinerary): Course {
+export function plannedCourse(network: Network, { via, finish, oval, stopAtM }: Itinerary): Course {
   const places = readPlot(network.city, via);
-  const waypoints = places.map((place) => nearestNode(network, place));
+  const waypoints = places.map((place) => nearestNode(network.nodes, place));
   const isLoop = !finish && !oval;
   const out = marksAlong(routeThrough(isLoop ? [...waypoints, waypoints[0]] : waypoints));
-  if (isLoop || finish === "there") return courseOf(network, out);
+  if (isLoop || finish === "there") return courseOf(network, out, stopAtM);
 
   const laps = oval ? lapsAround(places[places.length - 1], out[out.length - 1].altM, oval) : [];
   return courseOf(network, [...out, ...laps, ...[...out].reverse()]);
 }
 
+/** Places round an uneven ring that passes through the start. */
+function ringFrom(
+  { nodes, pathNodes }: Network,
+  start: Node,
+  acrossM: number,
+  random: Random,
+): Node[] {
+  // Most rings head for a park or the water, and none out to sea.
+  const isInReach = (node: Node): boolean => Math.abs(gapM(start, node) / acrossM - 1) < 0.25;
+  const scenic = pathNodes.filter(isInReach);
+  const inReach = scenic.length > 0 && random() < 0.75 ? scenic : nodes.filter(isInReach);
+  const farthest = inReach[Math.floor(random() * inReach.length)];
+  const centre = between(start, farthest, 0.5);
+  const bearing = Math.atan2(start.x - centre.x, start.y - centre.y) / RADIANS_PER_DEGREE;
+  const turn = (random() < 0.5 ? 360 : -360) / RING_PLACES;
+  const places = Array.from({ length: RING_PLACES - 1 }, (_, index) =>
+    stepFrom(centre, bearing + turn * (index + 1), acrossM * (0.22 + 0.4 * random())),
+  );
+  const waypoints = places.map((place) => {
+    const onPath = nearestNode(pathNodes, place);
+    return gapM(onPath, place) < acrossM * 0.22 ? onPath : nearestNode(nodes, place);
+  });
+  return [start, ...waypoints, start];
+}
+
 /** A loop of roughly the given length, made up on the day. */
 export function wanderedCourse(network: Network, lengthM: number, random: Random): Course {
-  const { city, nodes } = network;
-  const doorsteps = readPlot(city, city.doorsteps);
-  const start = nearestNode(network, doorsteps[Math.floor(random() ** 2 * doorsteps.length)]);
-  const reachM = lengthM / 3.6;
-
-  // Aiming at a real junction keeps the loop from heading out to sea.
-  const inReach = nodes.filter((node) => Math.abs(gapM(start, node) / reachM - 1) < 0.2);
-  const farthest = inReach[Math.floor(random() * inReach.length)];
-  const side = random() < 0.5 ? 1 : -1;
-  const [outward, homeward] = [side, -side].map((hand) => {
-    const { x, y } = between(start, farthest, 0.35 + 0.4 * random());
-    const bulge = hand * (0.2 + 0.25 * random());
-    return nearestNode(network, {
-      x: x + bulge * (farthest.y - start.y),
-      y: y - bulge * (farthest.x - start.x),
-    });
-  });
-  return courseOf(
-    network,
-    marksAlong(routeThrough([start, outward, farthest, homeward, start], () => random() * 0.4)),
-  );
+  const doorsteps = readPlot(network.city, network.city.doorsteps);
+  for (let tries = 1; ; tries++) {
+    const start = nearestNode(
+      network.nodes,
+      doorsteps[Math.floor(random() ** 1.6 * doorsteps.length)],
+    );
+    const route = routeThrough(
+      ringFrom(network, start, lengthM / 3.7, random),
+      () => random() * 0.3,
+    );
+    const course = courseOf(network, marksAlong(route));
+    // Water or a park in the way can make a ring far longer or shorter than was meant.
+    if (Math.abs(course.lengthM / lengthM - 1) < 0.15 * (tries + 1)) return course;
+  }
 }

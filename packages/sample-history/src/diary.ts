@@ -23,12 +23,12 @@ const LATEST_DAYS: Entry[][] = [
   [{ activity: "easy", rank: 0 }],
   [{ activity: "easy", rank: 3 }, { activity: "strength" }],
   [
-    { activity: "easy", rank: 2 },
+    { activity: "easy", rank: 4 },
     { activity: "walk", rank: 0 },
   ],
   [{ activity: "long", rank: 0 }],
   [{ activity: "ride", rank: 0, isRecordedTwice: true }],
-  [{ activity: "easy", rank: 6 }, { activity: "yoga" }],
+  [{ activity: "easy", rank: 5 }, { activity: "yoga" }],
   [],
   [{ activity: "intervals" }],
   [{ activity: "easy" }, { activity: "elliptical" }],
@@ -48,30 +48,31 @@ const TRIPS = [
   { city: NEW_YORK, from: 38, to: 47 },
   { city: BARCELONA, from: 96, to: 104 },
 ];
-const RACE_CYCLE_DAYS = 364;
-const RACE_WEEK = 23;
+/** Weeks ago, and again each year before: the marathon, and the half that led up to it. */
+const RACE_WEEKS = [9, 23];
+const WEEKS_PER_YEAR = 52;
 
 type Odds = [activity: Entry["activity"], weight: number][];
 
 const WEEKDAY: Odds = [
   ["easy", 72],
   ["intervals", 6],
-  ["treadmill", 5],
-  ["strength", 6],
+  ["treadmill", 7],
+  ["strength", 8],
   ["walk", 7],
   ["elliptical", 2],
   ["yoga", 2],
 ];
 const WEEKEND: Odds = [
-  ["long", 34],
-  ["easy", 34],
-  ["ride", 16],
-  ["hike", 8],
-  ["walk", 8],
+  ["long", 24],
+  ["easy", 44],
+  ["ride", 13],
+  ["hike", 6],
+  ["walk", 13],
 ];
 const AWAY: Odds = [
-  ["easy", 85],
-  ["long", 15],
+  ["easy", 88],
+  ["long", 12],
 ];
 const EVENING: Odds = [
   ["walk", 40],
@@ -94,8 +95,9 @@ export function planDay(date: LocalDate, daysAgo: number, perDay: number, random
   const trip = TRIPS.find(({ from, to }) => from <= dayOfCycle && dayOfCycle <= to);
   const city = trip?.city ?? SAN_FRANCISCO;
   const weekday = weekdayOf(date);
-  const isRaceDay = weekday === 0 && Math.floor((daysAgo % RACE_CYCLE_DAYS) / 7) === RACE_WEEK;
-  if (isRaceDay && !trip) return { city, entries: [{ activity: "race" }] };
+  const race = RACE_WEEKS.indexOf(Math.floor(daysAgo / 7) % WEEKS_PER_YEAR);
+  if (race >= 0 && weekday === 0 && !trip)
+    return { city, entries: [{ activity: "race", rank: race }] };
 
   const isWeekend = weekday === 0 || weekday === 6;
   if (!trip && random() > perDay * (isWeekend ? 1.3 : 0.8)) return { city, entries: [] };

@@ -24,7 +24,7 @@ export type PlannedWorkout = {
 export type SampleOptions = {
   nowMs: number;
   count?: number;
-  /** The time between two route points, from 1 to 30. */
+  /** The time between two route points. */
   everySeconds?: number;
   seed?: string;
   /** Decides which date is today. The device's by default. */
@@ -34,6 +34,7 @@ export type SampleOptions = {
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const MAX_COUNT = 20_000;
+const MAX_EVERY_SECONDS = 60;
 const USUAL_PER_DAY = 0.45;
 /** A larger history grows denser instead of longer. */
 const LONGEST_DAYS = 18 * 365;
@@ -78,6 +79,8 @@ export function sampleHistory({
 }: SampleOptions): PlannedWorkout[] {
   if (!(count >= 0 && count <= MAX_COUNT))
     throw new RangeError(`A sample history holds at most ${MAX_COUNT} workouts.`);
+  if (!(everySeconds >= 1 && everySeconds <= MAX_EVERY_SECONDS))
+    throw new RangeError(`Route points are from 1 to ${MAX_EVERY_SECONDS} seconds apart.`);
   const today = localDateAt(nowMs, utcOffsetMinutes);
   const perDay = Math.max(USUAL_PER_DAY, count / LONGEST_DAYS);
   const history: PlannedWorkout[] = [];

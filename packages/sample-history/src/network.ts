@@ -6,7 +6,7 @@ export type Node = Point & { id: number; altM: number; links: Link[] };
 export type Link = { to: Node; way: Way; lengthM: number };
 
 /** Every node can be reached from every other. */
-export type Network = { city: City; nodes: Node[] };
+export type Network = { city: City; nodes: Node[]; pathNodes: Node[] };
 
 /** A way that ends this close to another joins it. */
 const JOIN_M = 45;
@@ -125,10 +125,15 @@ export function buildNetwork(city: City): Network {
     stops.sort((a, b) => a.share - b.share);
     for (let i = 1; i < stops.length; i++) link(stops[i - 1].node, stops[i].node, way);
   }
-  return { city, nodes: reachableFrom(firstNode) };
+  const nodes = reachableFrom(firstNode);
+  return {
+    city,
+    nodes,
+    pathNodes: nodes.filter(({ links }) => links.some(({ way }) => way.kind === "path")),
+  };
 }
 
-export function nearestNode({ nodes }: Network, point: Point): Node {
+export function nearestNode(nodes: Node[], point: Point): Node {
   let nearest = nodes[0];
   let least = Infinity;
   for (const node of nodes) {

@@ -9,13 +9,13 @@ import type { Way } from "./ways";
 const RELUCTANCE: Record<Way["kind"], number> = {
   path: 1,
   bridge: 1,
-  street: 1.25,
-  sideStreet: 1.35,
+  street: 1.3,
+  sideStreet: 1.5,
 };
 const TURN_COST_M = 70;
 const RETREAD_COST = 2.5;
 /** A shorter dead end is only a waypoint that fell beside the route. */
-const SHORTEST_SPUR_M = 350;
+const SHORTEST_SPUR_M = 600;
 
 type Arrival = { from: Node; link: Link; cost: number };
 type Cost = (link: Link) => number;
@@ -65,7 +65,8 @@ export function routeThrough(waypoints: Node[], whim: Random = () => 0): Link[] 
     return lengthM * reluctance * (trodden.has(to) ? RETREAD_COST : 1);
   };
 
-  const route: Link[] = [];
+  // A step that goes nowhere puts the start on the route.
+  const route: Link[] = [{ to: waypoints[0], way: waypoints[0].links[0].way, lengthM: 0 }];
   for (let i = 1; i < waypoints.length; i++) {
     const stretch = cheapestLinks(waypoints[i - 1], waypoints[i], costOf);
     for (const { to } of stretch) trodden.add(to);

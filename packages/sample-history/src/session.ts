@@ -67,7 +67,7 @@ export function planSession(
   const { type, secondsPerKm, kcalPerKm, hillDrag, mostWaits } = GAITS[activity];
   const course = atlas(activity, random, rank);
   // No two recordings of one route agree exactly.
-  const km = (course.lengthM / 1000) * giveOrTake(0.006);
+  const km = (course.lengthM / 1000) * giveOrTake(0.004);
   const waitCount = Math.floor(random() ** 2 * (mostWaits + 1));
   return {
     stated: {

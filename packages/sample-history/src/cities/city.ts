@@ -15,6 +15,8 @@ export type Hill = [top: Plot, heightM: number, radiusM: number];
 export type Itinerary = {
   via: Plot;
   finish?: "retrace" | "there";
+  /** A race ends at its distance, wherever that falls. */
+  stopAtM?: number;
   /** Laps of a 400 m track at the last place, which lies along this bearing. */
   oval?: { bearing: number; laps: number };
 };
@@ -28,6 +30,8 @@ export type City = {
   degrees: { lat: number; lon: number };
   /** Curved, free of traffic, and worth a detour. */
   paths: Record<string, Plot>;
+  /** Paths that wind more than is worth plotting. */
+  trails: Record<string, Plot>;
   /** Straight from corner to corner. */
   streets: Record<string, Plot>;
   bridges: Record<string, { deckM: number; plot: Plot }>;
