@@ -1,4 +1,7 @@
+import { useCityNaming } from "@/src/features/cities/hooks/use-city-naming";
+
 /** What runs, or is drawn, for as long as the app does. Navigation is ready by the time it mounts. */
 export function Services() {
+  useCityNaming();
   return null;
 }

@@ -1,0 +1,1 @@
+export { listGeocoder as deviceGeocoder } from "./list-geocoder";
