@@ -2,7 +2,7 @@ import type { City } from "./cities/city";
 import { between, closestShare, crossing, gapM, type Point, readPlot } from "./plane";
 import { type Way, waysOf } from "./ways";
 
-export type Node = Point & { id: number; altM: number; links: Link[] };
+export type Node = Point & { altM: number; links: Link[] };
 export type Link = { to: Node; way: Way; lengthM: number };
 
 /** Every node can be reached from every other. */
@@ -102,11 +102,11 @@ function reachableFrom(start: Node): Node[] {
 
 export function buildNetwork(city: City): Network {
   const heightAt = terrainOf(city);
-  let nodeCount = 0;
+
   const addNode: AddNode = ({ x, y }, deckM) => ({
     x,
     y,
-    id: nodeCount++,
+
     altM: deckM || heightAt({ x, y }),
     links: [],
   });
@@ -125,7 +125,7 @@ export function buildNetwork(city: City): Network {
     stops.sort((a, b) => a.share - b.share);
     for (let i = 1; i < stops.length; i++) link(stops[i - 1].node, stops[i].node, way);
   }
-  const nodes = reachableFrom(firstNode);
+  const nodes = reachableFrom(firstNode).sort((a, b) => a.x - b.x);
   return {
     city,
     nodes,
@@ -133,14 +133,22 @@ export function buildNetwork(city: City): Network {
   };
 }
 
+/** Nodes are ordered from west to east, so the search can start abreast of the point and stop early. */
 export function nearestNode(nodes: Node[], point: Point): Node {
-  let nearest = nodes[0];
-  let least = Infinity;
-  for (const node of nodes) {
-    const squared = (node.x - point.x) ** 2 + (node.y - point.y) ** 2;
-    if (squared >= least) continue;
-    least = squared;
-    nearest = node;
+  let low = 0;
+  for (let high = nodes.length - 1; low < high;) {
+    const middle = (low + high) >> 1;
+    if (nodes[middle].x < point.x) low = middle + 1;
+    else high = middle;
+  }
+  let nearest = nodes[low];
+  let leastM = gapM(nearest, point);
+  for (const step of [-1, 1]) {
+    for (let i = low + step; nodes[i] && step * (nodes[i].x - point.x) < leastM; i += step) {
+      if (Math.abs(nodes[i].y - point.y) >= leastM || gapM(nodes[i], point) >= leastM) continue;
+      nearest = nodes[i];
+      leastM = gapM(nearest, point);
+    }
   }
   return nearest;
 }

@@ -35,7 +35,9 @@ export function readPlot(city: City, plot: Plot): Point[] {
 }
 
 export function gapM(a: Point, b: Point): number {
-  return Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+  const x = a.x - b.x;
+  const y = a.y - b.y;
+  return Math.sqrt(x * x + y * y);
 }
 
 export function between(a: Point, b: Point, share: number): Point {
