@@ -1,11 +1,14 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { mapStrings } from "@/src/features/map/strings";
+
 import { commonStrings } from "./common";
 
 /** One namespace for each feature, kept in that feature's strings.ts. */
 const english = {
   common: commonStrings,
+  map: mapStrings,
 };
 
 declare module "i18next" {

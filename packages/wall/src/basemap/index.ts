@@ -3,4 +3,4 @@ export { type Atlas, openAtlas } from "./atlas";
 export { type BaseMap, loadBaseMap } from "./base-map";
 export { drawCredits, drawScaleBar, MAP_CREDITS } from "./furniture";
 export { inspectPack, type PackFacts } from "./inspect-pack";
-export { MAP_PALETTES } from "./style";
+export { FURNITURE_HEIGHT, MAP_PALETTES } from "./style";

@@ -5,7 +5,7 @@ import { lettering, letteringWidth } from "../drawing/lettering";
 import type { Drawing, PathMark } from "../drawing/marks";
 import type { WallTheme } from "../look";
 import type { Spread } from "./atlas";
-import { MAP_PALETTES, metresPerPoint } from "./style";
+import { FURNITURE_HEIGHT, MAP_PALETTES, metresPerPoint } from "./style";
 import type { MapPlace } from "./tile";
 
 /** The rectangle is the text's own, in screen points. */
@@ -13,8 +13,7 @@ export type Label = Rect & { text: string; place: MapPlace };
 
 /** Kept clear around a label. It is generous, since the map is a ground for routes and no gazetteer. */
 const CLEARANCE = { x: 20, y: 22 };
-/** The bottom margin is where the scale bar and the credits go. */
-const MARGIN = { side: 6, bottom: 36 };
+const MARGIN = 6;
 const MIN_LABELLED_WIDTH = 160;
 const POINTS_PER_LABEL = 16_000;
 const DISTRICT_METRES_PER_POINT = 70;
@@ -68,10 +67,10 @@ export function placeLabels(spreads: readonly Spread[], viewport: Viewport): Lab
   if (viewport.width < MIN_LABELLED_WIDTH) return [];
   const limit = (viewport.width * viewport.height) / POINTS_PER_LABEL;
   const field: Bounds = {
-    minX: MARGIN.side,
-    minY: MARGIN.side,
-    maxX: viewport.width - MARGIN.side,
-    maxY: viewport.height - MARGIN.bottom,
+    minX: MARGIN,
+    minY: MARGIN,
+    maxX: viewport.width - MARGIN,
+    maxY: viewport.height - FURNITURE_HEIGHT - MARGIN,
   };
   const candidates = placesIn(spreads, viewport)
     .filter((place) => holds(field, toScreen(viewport, place)))

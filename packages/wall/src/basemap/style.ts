@@ -51,6 +51,8 @@ export type Coat = Omit<PathMark, "d">;
 
 /** Natural Earth's roads and urban areas can be a kilometre out, which misleads closer in than this. */
 export const ROUGH_METRES_PER_POINT = 100;
+/** The strip along the bottom that the scale bar and the credits take, in points. */
+export const FURNITURE_HEIGHT = 34;
 const BUILDING_METRES_PER_POINT = 4;
 const PATH_METRES_PER_POINT = 9;
 
