@@ -13,6 +13,24 @@ CREATE TABLE `city_areas` (
 	FOREIGN KEY (`city_id`) REFERENCES `cities`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
+CREATE TABLE `health_cursors` (
+	`feed` text PRIMARY KEY NOT NULL,
+	`cursor` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `health_records` (
+	`workout_id` text PRIMARY KEY NOT NULL,
+	`feed` text NOT NULL,
+	`record_id` text NOT NULL,
+	`record_json` text NOT NULL,
+	`saved_by_this_app` integer NOT NULL,
+	`arrived_ms` integer NOT NULL,
+	`route_due_ms` integer,
+	`route_withheld` integer NOT NULL,
+	FOREIGN KEY (`workout_id`) REFERENCES `workouts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `health_records_by_route_due` ON `health_records` (`feed`,`route_due_ms`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`name` text PRIMARY KEY NOT NULL,
 	`value_json` text NOT NULL

@@ -9,4 +9,4 @@ import m0000 from './0000_first_release.sql';
       m0000
     }
   }
-  // schema 1b4f7e14
+  // schema 8bd391ff
