@@ -1,7 +1,8 @@
 import { useCityNaming } from "@/src/features/cities/hooks/use-city-naming";
+import { HealthService } from "@/src/features/health/components/health-service";
 
 /** What runs, or is drawn, for as long as the app does. Navigation is ready by the time it mounts. */
 export function Services() {
   useCityNaming();
-  return null;
+  return <HealthService />;
 }

@@ -1,6 +1,7 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { healthStrings } from "@/src/features/health/strings";
 import { mapStrings } from "@/src/features/map/strings";
 
 import { commonStrings } from "./common";
@@ -8,6 +9,7 @@ import { commonStrings } from "./common";
 /** One namespace for each feature, kept in that feature's strings.ts. */
 const english = {
   common: commonStrings,
+  health: healthStrings,
   map: mapStrings,
 };
 

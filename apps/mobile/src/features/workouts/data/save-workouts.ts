@@ -13,6 +13,7 @@ import { routes, tracks, veiledOutlines, workouts } from "@/db/tables/workouts";
 import { inBatches } from "@/src/lib/batches";
 import { TooManyWorkoutsError } from "@/src/lib/faults";
 
+import { readHoldings } from "./holdings";
 import { markDuplicatesAround } from "./mark-duplicates";
 import { isAmong } from "./rows";
 
@@ -46,6 +47,7 @@ export function saveWorkouts(
   return store.write(incoming.length > 0 ? ["workouts"] : [], async (db) => {
     if (incoming.some(({ workout }) => workout.origin !== "sample"))
       await db.delete(workouts).where(eq(workouts.origin, "sample"));
+    else if ((await readHoldings({ db })) === "own") return { newIds: [], mergedCount: 0 };
 
     const storedRows = await db
       .select()
