@@ -2,8 +2,9 @@
 import { execSync } from "node:child_process";
 import { existsSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
+import { pathToFileURL } from "node:url";
 
-import { INPUTS_LIST, ROOT } from "./paths.mjs";
+import { DIST, INPUTS_LIST, ROOT } from "./paths.mjs";
 
 function isBuildCurrent() {
   if (!existsSync(INPUTS_LIST)) return false;
@@ -20,4 +21,4 @@ if (!isBuildCurrent()) await import("./build.mjs");
 
 // npm moves to the root, but the user's paths are relative to where they stand.
 process.chdir(process.env.INIT_CWD ?? ".");
-await import("../dist/route-receipt.js");
+await import(pathToFileURL(join(DIST, "route-receipt.js")).href);

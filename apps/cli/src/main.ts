@@ -3,6 +3,7 @@ import { Command, CommanderError } from "commander";
 
 import { addListCommand } from "./commands/list";
 import { addPrintCommand } from "./commands/print";
+import { addWallCommand } from "./commands/wall";
 import { complain, Failure } from "./terminal";
 import manifest from "../../../package.json";
 
@@ -24,6 +25,7 @@ Examples:
   route-receipt list ~/Downloads/strava --json`,
   );
 addPrintCommand(program);
+addWallCommand(program);
 addListCommand(program);
 
 // `route-receipt list | head` closes the pipe early, and that is no fault.

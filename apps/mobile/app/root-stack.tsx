@@ -7,6 +7,7 @@ import { navigator, type StackRoutes } from "@/src/lib/routes";
 
 import { linking } from "./linking";
 import { guardScreen } from "./screen-guard";
+import { ImportScreen } from "./screens/import";
 import { StreetMapsScreen } from "./screens/street-maps";
 import { Services } from "./services";
 import { Tabs } from "./tabs";
@@ -37,6 +38,7 @@ export function RootStack() {
       <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="StreetMaps" component={StreetMapsScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>
       {isReady && <Services />}
     </NavigationContainer>

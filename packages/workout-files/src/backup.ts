@@ -1,20 +1,17 @@
 import {
   LIMITS,
-  ORIGINS,
   outlineOf,
   packTrack,
   type Route,
-  type SettledWorkout,
   stableId,
   unpackTrack,
-  type Workout,
-  WORKOUT_TYPES,
 } from "@route-receipt/workout";
+import { splitsSchema, workoutSchema } from "@route-receipt/workout/schemas";
 import { strFromU8, strToU8 } from "fflate";
 import { z } from "zod";
 
 import { type Chunks, decoded } from "./containers/chunks";
-import type { Reading } from "./reading";
+import type { BackedUp, Reading } from "./reading";
 import { Unreadable } from "./skips";
 import { BACKUP_FORMAT } from "./sniff";
 
@@ -22,37 +19,16 @@ import { BACKUP_FORMAT } from "./sniff";
 
 const VERSION = 1;
 
-const amount = z.number().nonnegative();
-const splits = z.array(z.object({ distanceM: amount, seconds: amount, partial: z.boolean() }));
-const workoutSchema = z.object({
-  id: z.string(),
-  sourceId: z.string(),
-  sourceApp: z.string(),
-  origin: z.enum(ORIGINS),
-  type: z.enum(WORKOUT_TYPES),
-  startMs: z.int().nonnegative(),
-  endMs: z.int().nonnegative(),
-  utcOffsetMinutes: z.int(),
-  localDate: z.iso.date(),
-  activeSeconds: amount,
-  distanceM: amount.nullable(),
-  distanceStated: z.boolean(),
-  energyKcal: amount.nullable(),
-  climbM: amount.nullable(),
-  hasRoute: z.boolean(),
-  virtual: z.boolean(),
-  hidden: z.boolean(),
-  cityId: z.string().nullable(),
-  cityName: z.string().nullable(),
-  duplicateOf: z.string().nullable(),
-}) satisfies z.ZodType<Workout>;
+/** The outline is left out, since it follows from the track. */
+export type BackupEntry = Omit<BackedUp, "route"> & { route: Omit<Route, "outline"> | null };
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int() });
 const lineSchema = z.union([
   z.object({ end: z.literal(true) }),
   z.object({
     workout: workoutSchema.refine(({ id, sourceId }) => id === stableId(sourceId)),
-    route: z.object({ track: z.string(), splits: z.object({ km: splits, mi: splits }) }).nullable(),
+    typeChosen: z.boolean(),
+    route: z.object({ track: z.string(), splits: splitsSchema }).nullable(),
   }),
 ]);
 
@@ -60,12 +36,13 @@ const lineOf = (value: object): string => `${JSON.stringify(value)}\n`;
 
 /** Gives the file a line at a time, so that only one route is ever in memory. Nothing is masked. */
 export async function* writeBackup(
-  workouts: AsyncIterable<SettledWorkout> | Iterable<SettledWorkout>,
+  workouts: AsyncIterable<BackupEntry> | Iterable<BackupEntry>,
 ): AsyncIterable<string> {
   yield lineOf({ format: BACKUP_FORMAT, version: VERSION });
-  for await (const { workout, route } of workouts) {
+  for await (const { workout, typeChosen, route } of workouts) {
     yield lineOf({
       workout,
+      typeChosen,
       route: route && {
         track: btoa(strFromU8(packTrack(route.track), true)),
         splits: route.splits,
@@ -113,17 +90,15 @@ export async function* readBackup(file: string, chunks: Chunks): AsyncIterable<R
       continue;
     }
     if (text.trim() === "") continue;
-    let restored: SettledWorkout;
+    let restored: BackedUp;
     try {
       const line = lineSchema.parse(JSON.parse(text));
       hasEnded = "end" in line;
       if ("end" in line) continue;
       const route = line.route && routeFrom(line.route);
       // Which copies are duplicates is worked out again among the workouts that they join.
-      restored = {
-        workout: { ...line.workout, hasRoute: route !== null, duplicateOf: null },
-        route,
-      };
+      const workout = { ...line.workout, hasRoute: route !== null, duplicateOf: null };
+      restored = { workout, typeChosen: line.typeChosen, route };
     } catch {
       yield { file, reason: "damaged", detail: `line ${lineNumber}` };
       continue;

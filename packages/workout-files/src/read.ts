@@ -1,12 +1,14 @@
 import { LIMITS, type SettledWorkout, settleWorkout } from "@route-receipt/workout";
 
-import { entryOf } from "./containers/entry";
-import type { Reading } from "./reading";
+import { type Entry, entryOf } from "./containers/entry";
+import type { BackedUp, Reading } from "./reading";
 import { type Skip, Unreadable } from "./skips";
 import type { SourceFile } from "./source-file";
 import { walk } from "./walk";
 
-export type Finding = (SettledWorkout & { file: string }) | Skip;
+/** Only a workout from a backup has `typeChosen`. */
+export type Found = SettledWorkout & Partial<BackedUp> & { file: string };
+export type Finding = Found | Skip;
 
 export type ReadOptions = {
   /** Ends the reading quietly, in the middle of a file too. */
@@ -18,13 +20,21 @@ export type ReadOptions = {
 };
 
 /** Adds progress, cancelling and the system's own complaint to each read. */
-function watched(files: readonly SourceFile[], { signal, onProgress }: ReadOptions): SourceFile[] {
+function watch(
+  files: readonly SourceFile[],
+  { signal, onProgress }: ReadOptions,
+): { entries: Entry[]; checkIn: () => Promise<void> } {
   const totalBytes = files.reduce((sum, { size }) => sum + size, 0);
   let doneBytes = 0;
-  return files.map((file) => {
+
+  async function checkIn(): Promise<void> {
+    await onProgress?.(doneBytes / (totalBytes || 1));
+    if (signal?.aborted) throw new Error("Cancelled");
+  }
+
+  const entries = files.map((file) => {
     let leftBytes = file.size;
     async function read(offset: number, length: number): Promise<Uint8Array> {
-      if (signal?.aborted) throw new Unreadable("unreadable");
       const bytes = await file.read(offset, length).catch((error: unknown) => {
         throw new Unreadable("unreadable", error instanceof Error ? error.message : undefined);
       });
@@ -32,11 +42,12 @@ function watched(files: readonly SourceFile[], { signal, onProgress }: ReadOptio
       const freshBytes = Math.min(leftBytes, length);
       leftBytes -= freshBytes;
       doneBytes += freshBytes;
-      await onProgress?.(doneBytes / totalBytes);
+      await checkIn();
       return bytes;
     }
-    return { ...file, read };
+    return entryOf({ ...file, read });
   });
+  return { entries, checkIn };
 }
 
 function settle(reading: Reading): Finding {
@@ -53,10 +64,8 @@ export async function* readWorkoutFiles(
 ): AsyncIterable<Finding> {
   const { signal, hasRouteAlready = () => false } = options;
   const ids = new Set<string>();
-  for await (const reading of walk(watched(files, options).map(entryOf), {
-    hasRouteAlready,
-    depth: 0,
-  })) {
+  const { entries, checkIn } = watch(files, options);
+  for await (const reading of walk(entries, { hasRouteAlready, checkIn, depth: 0 })) {
     if (signal?.aborted) return;
     const finding = settle(reading);
     if ("workout" in finding && ids.add(finding.workout.id).size > LIMITS.workouts)

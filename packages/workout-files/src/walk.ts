@@ -17,6 +17,8 @@ import { baseName } from "./source-file";
 
 export type Walk = {
   hasRouteAlready: (sourceId: string) => boolean;
+  /** Awaited between files, which may come from memory with no read to wait for. */
+  checkIn: () => Promise<void>;
   /** How many archives lie around the files in hand. */
   depth: number;
 };
@@ -90,6 +92,7 @@ export async function* walk(entries: readonly Entry[], settings: Walk): AsyncIte
     if (place.shelf.isClaimed(entry)) continue;
     let isBarren = true;
     try {
+      await place.checkIn();
       for await (const reading of readContent(entry, place, place.sportByEntry.get(entry))) {
         isBarren = false;
         yield reading;

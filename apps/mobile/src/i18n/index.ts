@@ -1,6 +1,7 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { fileImportStrings } from "@/src/features/file-import/strings";
 import { healthStrings } from "@/src/features/health/strings";
 import { mapStrings } from "@/src/features/map/strings";
 
@@ -9,6 +10,7 @@ import { commonStrings } from "./common";
 /** One namespace for each feature, kept in that feature's strings.ts. */
 const english = {
   common: commonStrings,
+  fileImport: fileImportStrings,
   health: healthStrings,
   map: mapStrings,
 };

@@ -23,6 +23,9 @@ const FIRST_REAL_TIME_MS = Date.UTC(1989, 11, 31) + 0x10000000 * 1000;
 /** Legs of one race follow each other to within this. */
 const LEG_SLACK_MS = 60_000;
 
+/** Weight, monitoring, metrics, sleep and heart-rate variability. */
+const DIARY_FILE_TYPES = new Set<number | undefined>([9, 15, 28, 32, 44, 49, 68]);
+
 const timeOf = (date: Date | undefined): number => Number(date ?? NaN);
 
 /** The parser's forgiving mode, which real devices need, would not notice either fault. */
@@ -32,6 +35,22 @@ function checkIntact(bytes: Uint8Array): void {
   if (dataEnd + 2 > bytes.length) throw new Unreadable("cutOff");
   if (FitEncoder.calculateCRC(bytes.subarray(0, dataEnd)) !== view.getUint16(dataEnd, true))
     throw new Unreadable("damaged", "wrong checksum");
+}
+
+/**
+ * The type that a file gives itself in its first message. Most files in Garmin's export hold sleep
+ * or steps, and this spares parsing them.
+ */
+function fileTypeOf(bytes: Uint8Array): number | undefined {
+  const definition = bytes[0];
+  const isFileId =
+    (bytes[definition] & 0xe0) === 0x40 && !bytes[definition + 3] && !bytes[definition + 4];
+  const fieldsEnd = definition + 6 + 3 * bytes[definition + 5];
+  if (!isFileId || bytes[fieldsEnd] !== (bytes[definition] & 0x0f)) return undefined;
+  for (let field = definition + 6, value = fieldsEnd + 1; field < fieldsEnd; field += 3) {
+    if (bytes[field] === 0) return bytes[value];
+    value += bytes[field + 1];
+  }
 }
 
 function provenanceOf({ file_ids }: ParsedFit): Provenance {
@@ -105,6 +124,7 @@ function draftsOf(fit: ParsedFit): WorkoutDraft[] {
 
 /** One draft for each leg. Files of sleep, steps or settings give none. */
 export async function readFit(bytes: Uint8Array<ArrayBuffer>): Promise<WorkoutDraft[]> {
+  if (DIARY_FILE_TYPES.has(fileTypeOf(bytes))) return [];
   checkIntact(bytes);
   const chained = await new FitParser({ force: true }).parseFilesAsync(bytes.buffer);
   return chained.flatMap((fit) => {

@@ -6,14 +6,13 @@ import {
   stableId,
   type Track,
   type Units,
-  UNITS,
   unpackOutline,
   unpackTrack,
   type Veil,
   visibleOutline,
 } from "@route-receipt/workout";
+import { splitsSchema } from "@route-receipt/workout/schemas";
 import { and, eq } from "drizzle-orm";
-import { z } from "zod";
 
 import type { Store } from "@/db/store";
 import { routes, tracks, veiledOutlines } from "@/db/tables/workouts";
@@ -24,18 +23,13 @@ import { isAmong } from "./rows";
 
 const TRACKS_AT_ONCE = 25;
 
-const storedSplits = z.record(
-  z.enum(UNITS),
-  z.array(z.object({ distanceM: z.number(), seconds: z.number(), partial: z.boolean() })),
-);
-
 export async function readSplits({ db }: Store, workoutId: string, units: Units): Promise<Split[]> {
   const [row] = await db
     .select({ json: routes.splitsJson })
     .from(routes)
     .where(eq(routes.workoutId, workoutId));
   return (
-    (row && unlessDamaged(workoutId, () => storedSplits.parse(JSON.parse(row.json))[units])) ?? []
+    (row && unlessDamaged(workoutId, () => splitsSchema.parse(JSON.parse(row.json))[units])) ?? []
   );
 }
 

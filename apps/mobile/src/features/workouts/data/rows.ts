@@ -1,38 +1,13 @@
-import { ORIGINS, type Workout, WORKOUT_TYPES } from "@route-receipt/workout";
+import type { Workout } from "@route-receipt/workout";
+import { workoutSchema } from "@route-receipt/workout/schemas";
 import { and, eq, getTableColumns, isNull, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
-import { z } from "zod";
 
 import type { Db } from "@/db/store";
 import { cities } from "@/db/tables/cities";
 import { workouts } from "@/db/tables/workouts";
 
 import { reportDamage } from "./damage";
-
-const amount = z.number().nonnegative();
-
-const storedWorkout: z.ZodType<Workout> = z.object({
-  id: z.string(),
-  sourceId: z.string(),
-  sourceApp: z.string(),
-  origin: z.enum(ORIGINS),
-  type: z.enum(WORKOUT_TYPES),
-  startMs: z.number(),
-  endMs: z.number(),
-  utcOffsetMinutes: z.number(),
-  localDate: z.iso.date(),
-  activeSeconds: amount,
-  distanceM: amount.nullable(),
-  distanceStated: z.boolean(),
-  energyKcal: amount.nullable(),
-  climbM: amount.nullable(),
-  hasRoute: z.boolean(),
-  virtual: z.boolean(),
-  hidden: z.boolean(),
-  cityId: z.string().nullable(),
-  cityName: z.string().nullable(),
-  duplicateOf: z.string().nullable(),
-});
 
 const { typeChosen: _typeChosen, ...workoutColumns } = getTableColumns(workouts);
 
@@ -58,5 +33,5 @@ export async function selectWorkouts(
     .where(where)
     .orderBy(orderBy)
     .limit(limit);
-  return rows.filter((row) => storedWorkout.safeParse(row).success || reportDamage(row.id));
+  return rows.filter((row) => workoutSchema.safeParse(row).success || reportDamage(row.id));
 }

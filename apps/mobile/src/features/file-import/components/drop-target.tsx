@@ -1,0 +1,4 @@
+/** Phones have nothing to drop. */
+export function DropTarget() {
+  return null;
+}

@@ -1,0 +1,78 @@
+import { AppState } from "react-native";
+
+import { store } from "@/db";
+import { i18n } from "@/src/i18n";
+import { explainFault } from "@/src/lib/faults";
+import { navigator } from "@/src/lib/routes";
+import { createSignal } from "@/src/lib/signal";
+import { showToast } from "@/src/lib/toast";
+
+import type { ImportOutcome, ImportProgress } from "./data/import-files";
+import type { Selection } from "./picking/selection";
+
+export type ImportRun =
+  | { stage: "idle" }
+  | { stage: "reading"; progress: ImportProgress; stop: () => void }
+  | { stage: "ended"; outcome: ImportOutcome };
+
+/** Lives outside the screen, so an import carries on while the user looks at other things. */
+export const importRun = createSignal<ImportRun>({ stage: "idle" });
+
+/** The longest stretch of reading between two turns of the screen. */
+const TURN_MS = 50;
+
+export function printReceipt(workoutId: string): void {
+  navigator.navigate("Receipt", { workoutId, print: true });
+}
+
+/** Where every file simply went in, the receipt is the result. Anything else is read first. */
+function announce({ ending, addedCount, mergedCount, skipped, newestId }: ImportOutcome): void {
+  const isPlainSuccess = ending === "finished" && mergedCount === 0 && skipped.length === 0;
+  if (navigator.getCurrentRoute()?.name !== "Import") {
+    const action = {
+      label: i18n.t("fileImport:seeResult"),
+      onPress: () => navigator.navigate("Import"),
+    };
+    showToast(i18n.t(`fileImport:ending.${ending}`), action);
+  } else if (isPlainSuccess && newestId) {
+    if (addedCount > 1) showToast(i18n.t("fileImport:addedToast", { count: addedCount }));
+    printReceipt(newestId);
+  }
+}
+
+export async function startImport({ files, release }: Selection): Promise<void> {
+  if (importRun.get().stage === "reading") {
+    release();
+    return showToast(i18n.t("fileImport:busy"));
+  }
+  const controller = new AbortController();
+  const stop = (): void => controller.abort();
+  importRun.set({ stage: "reading", progress: { share: 0, foundCount: 0 }, stop });
+
+  let turnDueMs = 0;
+  async function onProgress(progress: ImportProgress): Promise<void> {
+    // Timers crawl or stand still in the background, where there is no screen to keep up.
+    if (performance.now() < turnDueMs || AppState.currentState === "background") return;
+    importRun.set({ stage: "reading", progress, stop });
+    await new Promise((resolve) => setTimeout(resolve));
+    turnDueMs = performance.now() + TURN_MS;
+  }
+
+  try {
+    // The parsers are not needed to start the app.
+    const { importFiles } = await import("./data/import-files");
+    const outcome = await importFiles(store, files, { signal: controller.signal, onProgress });
+    importRun.set({ stage: "ended", outcome });
+    announce(outcome);
+  } catch (error) {
+    importRun.set({ stage: "idle" });
+    showToast(explainFault(error));
+  } finally {
+    release();
+  }
+}
+
+/** The next visit to the screen starts afresh. */
+export function dismissOutcome(): void {
+  if (importRun.get().stage === "ended") importRun.set({ stage: "idle" });
+}
