@@ -1,0 +1,87 @@
+import {
+  distanceFigure,
+  printClock,
+  type Split,
+  tempoOf,
+  type WorkoutType,
+} from "@route-receipt/workout";
+
+import type { Entry, Itemisation, Locale } from "./facts";
+import { printStat } from "./stats";
+
+/** A marathon gets a line for every kilometre. Anything longer is condensed to fewer. */
+const MOST_SINGLE_LINES = 43;
+const MOST_CONDENSED_LINES = 25;
+const ROUND_GROUPS = [2, 5, 10, 20, 50, 100, 200, 500, 1000];
+
+type Stretch = Split & { label: string };
+
+function stretchesOf(splits: readonly Split[], { units }: Locale): Stretch[] {
+  const whole = splits.filter(({ partial }) => !partial);
+  const size =
+    splits.length <= MOST_SINGLE_LINES
+      ? 1
+      : (ROUND_GROUPS.find((group) => whole.length / group <= MOST_CONDENSED_LINES) ??
+        whole.length);
+
+  const stretches: Stretch[] = [];
+  for (let first = 0; first < whole.length; first += size) {
+    const group = whole.slice(first, first + size);
+    stretches.push({
+      label: group.length === 1 ? `${first + 1}` : `${first + 1}-${first + group.length}`,
+      distanceM: group.reduce((sum, { distanceM }) => sum + distanceM, 0),
+      seconds: group.reduce((sum, { seconds }) => sum + seconds, 0),
+      partial: false,
+    });
+  }
+  const rest = splits.at(-1);
+  if (rest?.partial)
+    stretches.push({ ...rest, label: distanceFigure(rest.distanceM, units).value });
+  return stretches;
+}
+
+export function splitItems(
+  splits: readonly Split[],
+  type: WorkoutType,
+  locale: Locale,
+): Itemisation {
+  const { words, units } = locale;
+  const stretches = stretchesOf(splits, locale);
+  const speeds = stretches.map(({ distanceM, seconds }) => distanceM / Math.max(1, seconds));
+  // A dash to the door is not a fastest kilometre, and one split alone has no rival.
+  const rivals = speeds.filter((_, index) => !stretches[index].partial);
+  const topSpeed = Math.max(...(rivals.length > 0 ? rivals : speeds));
+  const fastest = rivals.some((speed) => speed < topSpeed) ? rivals.indexOf(topSpeed) : -1;
+  // Where each line is one kilometre or mile, its time is its pace.
+  const showsTempo = type === "ride" || stretches.length < splits.length;
+
+  let secondsSoFar = 0;
+  const entries = stretches.map(({ label, distanceM, seconds, partial }, index): Entry => {
+    const tempo = showsTempo && tempoOf({ type, distanceM, activeSeconds: seconds }, units);
+    return {
+      label,
+      amount: printClock(seconds),
+      running: printClock((secondsSoFar += seconds)),
+      note: tempo ? printStat(tempo) : "",
+      share: Math.min(1, speeds[index] / topSpeed),
+      mark: partial ? "partial" : index === fastest ? "best" : null,
+    };
+  });
+  return {
+    title: words.entries.splits,
+    labelHead: units,
+    amountUnit: "",
+    bestWord: words.entries.fastest,
+    entries,
+    rounding: null,
+    subtotal: printClock(secondsSoFar),
+  };
+}
+
+/** Whether the second half of the whole splits was quicker than the first. */
+export function isNegativeSplit(splits: readonly Split[]): boolean {
+  const seconds = splits.filter(({ partial }) => !partial).map((split) => split.seconds);
+  const half = Math.floor(seconds.length / 2);
+  const sum = (times: number[]): number => times.reduce((total, time) => total + time, 0);
+  return half >= 2 && sum(seconds.slice(-half)) < sum(seconds.slice(0, half));
+}
