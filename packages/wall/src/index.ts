@@ -2,3 +2,26 @@ export * from "./camera";
 export * from "./drawing/marks";
 export { writeSvg } from "./drawing/svg";
 export { traceOutline } from "./drawing/trace";
+export { lettering, letteringWidth } from "./drawing/lettering";
+export * from "./hit";
+export type { Cluster } from "./layout/clusters";
+export { frameRoutes } from "./layout/framing";
+export {
+  CLOSEST_SCALE,
+  composeSheet,
+  panesOf,
+  roamOf,
+  type Sheet,
+  wholeSheet,
+} from "./layout/sheet";
+export * from "./look";
+export * from "./poster";
+export * from "./routes";
+export * from "./views/coloured-routes";
+export * from "./views/grid";
+
+export { heatCeiling } from "./views/heat-scale";
+export { drawHighlight } from "./views/highlight";
+export { drawHeatKey, HEAT_KEY_SIZE } from "./views/keys";
+export * from "./views/sheet";
+export { printDistance } from "./wording";

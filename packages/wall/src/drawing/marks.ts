@@ -5,7 +5,6 @@ export type PathMark = {
   /** SVG path data, in points. */
   d: string;
   fill?: string;
-  evenOdd?: boolean;
   stroke?: string;
   strokeWidth?: number;
   dash?: readonly number[];

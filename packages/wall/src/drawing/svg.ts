@@ -29,12 +29,11 @@ export function writeSvg(drawing: Drawing, { width, height }: Size): string {
   );
 }
 
-function writePath({ d, fill, evenOdd, stroke, strokeWidth = 1, dash, opacity }: PathMark): string {
+function writePath({ d, fill, stroke, strokeWidth = 1, dash, opacity }: PathMark): string {
   if (!d) return "";
   let paint = "";
   if (fill) paint += ` fill="${fill}"`;
   if (fill && opacity !== undefined) paint += ` fill-opacity="${opacity}"`;
-  if (evenOdd) paint += ` fill-rule="evenodd"`;
   if (stroke) paint += ` stroke="${stroke}" stroke-width="${strokeWidth}"`;
   if (stroke && opacity !== undefined) paint += ` stroke-opacity="${opacity}"`;
   if (dash) paint += ` stroke-dasharray="${dash.join(" ")}"`;

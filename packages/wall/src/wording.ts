@@ -1,0 +1,38 @@
+import {
+  distanceFigure,
+  printFigure,
+  printNumber,
+  type Totals,
+  type Units,
+  type WorkoutType,
+} from "@route-receipt/workout";
+
+/** The words that are drawn into pictures. */
+export const WORDING = {
+  unknownCity: "Unknown",
+  title: "Route wall",
+  freeMark: "free version",
+  brand: "Route Receipt",
+  heatKey: "Workouts passing",
+  routes: (count: number): string => `${printNumber(count)} ${count === 1 ? "route" : "routes"}`,
+  places: (count: number): string => `${printNumber(count)} places`,
+  labels: { routes: "Routes", distance: "Distance", time: "Time", longest: "Longest" },
+  types: {
+    run: "Run",
+    walk: "Walk",
+    hike: "Hike",
+    ride: "Ride",
+    elliptical: "Elliptical",
+    strength: "Strength",
+    other: "Other",
+  } satisfies Record<WorkoutType, string>,
+} as const;
+
+/** Tenths matter for one route, and are noise for a decade. */
+export function printDistance(distanceM: number, units: Units): string {
+  return printFigure(distanceFigure(distanceM, units, distanceM < 100_000 ? 1 : 0));
+}
+
+export function printTotals({ count, distanceM }: Totals, units: Units): string {
+  return `${WORDING.routes(count)} · ${printDistance(distanceM, units)}`;
+}
