@@ -5,5 +5,10 @@ import { HealthService } from "@/src/features/health/components/health-service";
 /** What runs, or is drawn, for as long as the app does. Navigation is ready by the time it mounts. */
 export function Services() {
   useCityNaming();
-  return <HealthService />;
+  return (
+    <>
+      <HealthService />
+      <DropTarget />
+    </>
+  );
 }
