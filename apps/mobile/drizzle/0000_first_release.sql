@@ -87,6 +87,11 @@ CREATE INDEX `workouts_by_date` ON `workouts` (`local_date`);--> statement-break
 CREATE INDEX `workouts_by_start` ON `workouts` (`start_ms`);--> statement-breakpoint
 CREATE INDEX `workouts_by_distance` ON `workouts` (`type`,`distance_m`);--> statement-breakpoint
 CREATE INDEX `workouts_by_origin` ON `workouts` (`origin`);--> statement-breakpoint
+CREATE TABLE `shown_places` (
+	`lat` real NOT NULL,
+	`lon` real NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `veil_secret` (
 	`secret` text PRIMARY KEY NOT NULL
 );

@@ -12,3 +12,9 @@ export const zones = sqliteTable("zones", {
 export const veilSecret = sqliteTable("veil_secret", {
   secret: text("secret").primaryKey(),
 });
+
+/** Frequent places that the user chose to leave visible, and is not asked about again. */
+export const shownPlaces = sqliteTable("shown_places", {
+  lat: real("lat").notNull(),
+  lon: real("lon").notNull(),
+});
