@@ -8,6 +8,7 @@ import { navigator, type StackRoutes } from "@/src/lib/routes";
 import { linking } from "./linking";
 import { guardScreen } from "./screen-guard";
 import { ImportScreen } from "./screens/import";
+import { PaywallScreen } from "./screens/paywall";
 import { StreetMapsScreen } from "./screens/street-maps";
 import { Services } from "./services";
 import { Tabs } from "./tabs";
@@ -39,6 +40,11 @@ export function RootStack() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="StreetMaps" component={StreetMapsScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ animation: "slide_from_bottom" }}
+        />
       </Stack.Navigator>
       {isReady && <Services />}
     </NavigationContainer>

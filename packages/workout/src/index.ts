@@ -1,6 +1,7 @@
 export * from "./calendar";
 export * from "./duplicates";
 export * from "./figures";
+export * from "./frequent-places";
 export * from "./geo";
 export * from "./identity";
 export * from "./limits";

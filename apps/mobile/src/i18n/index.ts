@@ -1,15 +1,29 @@
+import { receiptWording } from "@route-receipt/receipt";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
 import { fileImportStrings } from "@/src/features/file-import/strings";
 import { healthStrings } from "@/src/features/health/strings";
+import { homeStrings } from "@/src/features/home/strings";
 import { mapStrings } from "@/src/features/map/strings";
+import { privacyStrings } from "@/src/features/privacy/strings";
+import { proStrings } from "@/src/features/pro/strings";
+import { receiptStrings } from "@/src/features/receipts/strings";
+import { summaryStrings } from "@/src/features/summaries/strings";
+import { wallStrings } from "@/src/features/wall/strings";
 
 import { commonStrings } from "./common";
 
 /** One namespace for each feature, kept in that feature's strings.ts. */
 const english = {
   common: commonStrings,
+  privacy: privacyStrings,
+  pro: proStrings,
+  home: homeStrings,
+  paper: receiptWording,
+  receipts: receiptStrings,
+  summaries: summaryStrings,
+  wall: wallStrings,
   fileImport: fileImportStrings,
   health: healthStrings,
   map: mapStrings,

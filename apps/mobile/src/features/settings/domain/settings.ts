@@ -4,6 +4,7 @@ import { z } from "zod";
 
 export const APPEARANCES = ["system", "light", "dark"] as const;
 export const THEME_COLOURS = ["classic", "ember", "ocean", "forest", "berry"] as const;
+export const ICON_IDS = ["paper", "night", "greenbar", "glow", "ember"] as const;
 
 export const settingsSchema = z.object({
   units: z.enum(UNITS),
@@ -11,7 +12,7 @@ export const settingsSchema = z.object({
   soundOn: z.boolean(),
   appearance: z.enum(APPEARANCES),
   themeColour: z.enum(THEME_COLOURS),
-  iconId: z.string(),
+  iconId: z.enum(ICON_IDS),
   hideZonesOnPhone: z.boolean(),
   templateId: z.enum(TEMPLATE_IDS),
   materialId: z.enum(MATERIAL_IDS),
@@ -20,3 +21,4 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type ThemeColour = Settings["themeColour"];
+export type IconId = Settings["iconId"];

@@ -1,0 +1,19 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { type Entitlement, entitlementSchema, FREE_TIER } from "../domain/billing";
+
+const ENTITLEMENT_KEY = "entitlement";
+
+// The store holds the truth and is asked at every launch, so a fault here costs only offline use.
+
+export async function readCachedEntitlement(): Promise<Entitlement> {
+  try {
+    return entitlementSchema.parse(JSON.parse((await AsyncStorage.getItem(ENTITLEMENT_KEY)) ?? ""));
+  } catch {
+    return FREE_TIER;
+  }
+}
+
+export function cacheEntitlement(entitlement: Entitlement): Promise<void> {
+  return AsyncStorage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement)).catch(console.warn);
+}
