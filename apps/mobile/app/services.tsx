@@ -1,11 +1,18 @@
+import { useEffect } from "react";
+
 import { useCityNaming } from "@/src/features/cities/hooks/use-city-naming";
 import { DropTarget } from "@/src/features/file-import/components/drop-target";
 import { HealthService } from "@/src/features/health/components/health-service";
+import { openDayOnTap } from "@/src/features/notifications/open-on-tap";
+import { refreshAccess } from "@/src/features/permissions/requests";
 import { useEntitlementWatch } from "@/src/features/pro/hooks/use-entitlement-watch";
+import { useOnForeground } from "@/src/lib/use-on-foreground";
 
 /** What runs, or is drawn, for as long as the app does. Navigation is ready by the time it mounts. */
 export function Services() {
   useCityNaming();
+  useOnForeground(refreshAccess);
+  useEffect(() => openDayOnTap(), []);
   useEntitlementWatch();
   return (
     <>

@@ -6,6 +6,8 @@ import { fileImportStrings } from "@/src/features/file-import/strings";
 import { healthStrings } from "@/src/features/health/strings";
 import { homeStrings } from "@/src/features/home/strings";
 import { mapStrings } from "@/src/features/map/strings";
+import { notificationStrings } from "@/src/features/notifications/strings";
+import { permissionStrings } from "@/src/features/permissions/strings";
 import { privacyStrings } from "@/src/features/privacy/strings";
 import { proStrings } from "@/src/features/pro/strings";
 import { receiptStrings } from "@/src/features/receipts/strings";
@@ -26,6 +28,8 @@ const english = {
   wall: wallStrings,
   fileImport: fileImportStrings,
   health: healthStrings,
+  notifications: notificationStrings,
+  permissions: permissionStrings,
   map: mapStrings,
 };
 

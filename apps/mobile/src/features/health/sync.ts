@@ -12,7 +12,7 @@ import { createSignal } from "@/src/lib/signal";
 
 import { importHealth, type ImportOptions, type ImportProgress } from "./data/import-health";
 import { saveRoutes, settleRoute } from "./data/import-routes";
-import { readNewestWithheld } from "./data/records";
+import { hasOtherAppsWorkouts, readNewestWithheld } from "./data/records";
 import { HealthBusyError, mayRead } from "./domain/health-store";
 import { mayPrintOver, type Prompter } from "./domain/printing";
 import { openSampleModule } from "./sample/availability";
@@ -26,6 +26,9 @@ export type SyncState =
   | { step: "failed"; error: unknown };
 
 export const syncState = createSignal<SyncState>({ step: "checking" });
+
+/** The last import was allowed to read, and nothing has ever come from another app. */
+export const healthLooksEmpty = createSignal(false);
 
 let lastTask: Promise<void> = Promise.resolve();
 let queuedCount = 0;
@@ -84,6 +87,7 @@ async function bringUpToDate(prompter: Prompter): Promise<SyncState> {
   const outcome = mayRead(await healthStore.readAccess())
     ? await importHealth(store, healthStore, reporting(prompter))
     : null;
+  healthLooksEmpty.set(outcome !== null && !(await hasOtherAppsWorkouts(store, "health")));
   await keepSampleUp(prompter);
   return outcome?.unreadRouteCount
     ? { step: "incomplete", unreadRouteCount: outcome.unreadRouteCount }

@@ -5,6 +5,8 @@ import { navigator } from "@/src/lib/routes";
 import { useOnForeground } from "@/src/lib/use-on-foreground";
 import { useSignal } from "@/src/lib/use-signal";
 
+import { mayRead } from "../domain/health-store";
+import { useHealthAccess } from "../hooks/use-health-access";
 import { healthStore } from "../stores/health-store";
 import { isAtWork, syncHealth, syncState } from "../sync";
 
@@ -18,8 +20,13 @@ function syncUnlessOnboarding(): void {
 /** Imports at launch, on each return to the app, when the store reports a change, and after a wait. */
 export function HealthService() {
   const state = useSignal(syncState);
+  const access = useHealthAccess();
+  const isReadable = access !== undefined && mayRead(access);
   useOnForeground(syncUnlessOnboarding);
-  useEffect(() => healthStore.watch?.(syncUnlessOnboarding), []);
+  useEffect(
+    () => (isReadable ? healthStore.watch?.(syncUnlessOnboarding) : undefined),
+    [isReadable],
+  );
   useEffect(() => {
     if (state.step !== "waiting") return;
     const timer = setTimeout(syncUnlessOnboarding, RETRY_MS);

@@ -1,4 +1,4 @@
-import type { Track, Workout, WorkoutDraft, WorkoutType } from "@route-receipt/workout";
+import type { Track, Workout, WorkoutDraft } from "@route-receipt/workout";
 
 export type Pause = { startMs: number; endMs: number };
 
@@ -35,9 +35,7 @@ export type WorkoutPage = {
 export type RouteAnswer = Track | "withheld" | null;
 
 export type FinishedRecording = {
-  workout: Pick<Workout, "sourceId" | "startMs" | "endMs" | "activeSeconds" | "distanceM"> & {
-    type: WorkoutType;
-  };
+  workout: Pick<Workout, "sourceId" | "type" | "startMs" | "endMs" | "activeSeconds" | "distanceM">;
   pauses: readonly Pause[];
   track: Track | null;
 };
@@ -46,6 +44,8 @@ export type HealthStore = {
   readAccess(): Promise<HealthAccess>;
   /** Shows the system's prompt, if the system still has one to show. */
   requestAccess(): Promise<void>;
+  /** Opens the place where access is changed, or where the store itself is installed. */
+  openSettings?(): Promise<void>;
   /** What was added, changed or deleted since `cursor`, a page at a time. Null starts from nothing. */
   readWorkouts(cursor: string | null): Promise<WorkoutPage>;
   readRoute(recordId: string): Promise<RouteAnswer>;

@@ -1,0 +1,4 @@
+export const notificationStrings = {
+  channel: "Receipts",
+  title: "{{type}} receipt ready",
+} as const;
