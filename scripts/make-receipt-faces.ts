@@ -48,6 +48,15 @@ const withRowsDoubled = (rows: number[], doubled: number[]): number[] =>
 const withCrossbarsThickened = (rows: number[]): number[] =>
   [...rows, 0].map((row, y) => row | (rows[y - 1] ?? 0));
 
+/** M, W and their like fill the cell and would touch a neighbour, so they lose their middle column. */
+const narrowed = (rows: number[]): number[] =>
+  rows.some((row) => row & 0x8000)
+    ? rows.map((row) => ((row & 0xf800) >> 1) | (row & 0x03ff))
+    : rows;
+
+// prettier-ignore
+const STAR = [0, 0, 0, 0, 0, 0, 0, 0, 0x0600, 0x0600, 0x6660, 0x1f80, 0x0600, 0x1f80, 0x6660, 0x0600, 0x0600, 0, 0, 0, 0, 0, 0, 0];
+
 /** Latin, Greek, Cyrillic and punctuation, with a till's open zero in place of the slashed one. */
 function readEuropean(name: string): Glyphs {
   const glyphs = within(readBdf(name), [0x20, 0x4ff], [0x2010, 0x2026]);
@@ -78,10 +87,13 @@ function writeFace(name: string, glyphs: Glyphs): void {
 // A till's letters are taller than a terminal's, and as thick across as they are down.
 writeFace(
   "till",
-  reshaped(readEuropean("ter-u24b.bdf"), ({ width, rows }) => ({
-    width,
-    rows: withCrossbarsThickened(withRowsDoubled(rows, [7, 9, 15])),
-  })),
+  reshaped(
+    readEuropean("ter-u24b.bdf").set("*".charCodeAt(0), { width: 12, rows: STAR }),
+    ({ width, rows }) => ({
+      width,
+      rows: withCrossbarsThickened(withRowsDoubled(narrowed(rows), [7, 9, 15])),
+    }),
+  ),
 );
 writeFace(
   "small",

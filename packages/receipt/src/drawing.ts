@@ -102,7 +102,7 @@ export function toSvg({ width, height, nodes }: Drawing): string {
 }
 
 const CAPTURE_LIMIT_PX = 8000;
-const PIXELS_PER_DOT = [3, 2, 1.5, 1];
+const PIXELS_PER_DOT = [2, 1.5, 1];
 
 /** Pixels per dot for a shared picture. Each step keeps the barcode's bars on whole pixels. */
 export function exportScale({ height }: Pick<Drawing, "height">): number {

@@ -1,3 +1,4 @@
+export { type Pictogram, PICTOGRAMS } from "./blocks/pictograms";
 export {
   type Drawing,
   type DrawingNode,

@@ -67,7 +67,7 @@ export function statGrid(roll: Roll, stats: readonly Stat[], style: "boxed" | "o
   }
 }
 
-export function featLines(roll: Roll, { feats }: Facts, font: Font = FONTS.strong): void {
+export function featLines(roll: Roll, { feats }: Facts, font: Font = FONTS.body): void {
   if (feats.length > 0) roll.feed(12);
   for (const feat of feats) {
     const starred = [`*** ${feat} ***`, `* ${feat} *`].find((it) => font.widthOf(it) <= roll.width);

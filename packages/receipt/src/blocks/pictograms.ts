@@ -2,10 +2,10 @@ import type { Roll } from "../printer/roll";
 import { circlePolyline as ring, discPath, type Polyline, polylinePath } from "../printer/shapes";
 
 /** Drawn on a grid of 24 by 24. A head is x, y and radius. */
-type Pictogram = { lines: Polyline[]; head?: [number, number, number] };
+export type Pictogram = { lines: Polyline[]; head?: [number, number, number] };
 
 // prettier-ignore
-const PICTOGRAMS = {
+export const PICTOGRAMS = {
   run: {
     head: [16, 3.5, 2.4],
     lines: [[5.5, 10.5, 8.5, 7.5, 14, 8, 17, 12, 21, 11], [14, 8, 10.5, 14, 15.5, 17, 13.5, 22.5], [10.5, 14, 8, 18.5, 2.5, 18]],

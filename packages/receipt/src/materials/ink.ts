@@ -74,7 +74,7 @@ export function thermalInk(impression: Impression, ink: string, paper: string): 
   return [
     ...coat(impression, INKED, { colour: ink, opacity: 0.42, x: 0.36, y: 0.5 }),
     ...coat(impression, INKED, { colour: ink, opacity: 0.3, x: -0.36, y: -0.3 }),
-    ...coat(impression, INKED, { colour: ink, opacity: 0.86 }),
+    ...coat(impression, INKED, { colour: ink, opacity: 0.92 }),
     ...coat(impression, CLEARED, { colour: paper, opacity: 0.7, x: 0.3, y: 0.35 }),
     ...coat(impression, CLEARED, { colour: paper, opacity: 0.92 }),
     ...coat(impression, ["overprint"], { colour: ink, opacity: 0.95 }),

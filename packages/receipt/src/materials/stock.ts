@@ -46,13 +46,14 @@ export function stock(
 export function unevenHeat(sheet: Sheet, paper: string): Finish[] {
   const { random } = sheet;
   return [
-    wash(sheet, "pressure", "across", paper, wanderingStops(random, 7, 0.17)),
-    wash(sheet, "warmth", "down", paper, wanderingStops(random, 14, 0.13)),
-    flecks(sheet, "pores", TILES.pores, paper, 0.42),
+    wash(sheet, "pressure", "across", paper, wanderingStops(random, 7, 0.14)),
+    wash(sheet, "warmth", "down", paper, wanderingStops(random, 14, 0.1)),
+    flecks(sheet, "pores", TILES.pores, paper, 0.15),
+    flecks(sheet, "pits", TILES.pits, paper, 0.17),
     ...headWear(sheet, paper),
   ];
 }
 
-export function grain(sheet: Sheet, colour: string, opacity = 0.04): Layer {
+export function grain(sheet: Sheet, colour: string, opacity = 0.035): Layer {
   return flecks(sheet, "grain", TILES.fibres, colour, opacity);
 }

@@ -20,9 +20,14 @@ type Tile = { size: number; paths: () => string[] };
 function fleckTile(size: number, count: number, fleck: (random: Random) => string): Tile {
   const paths = once(() => {
     const random = seededRandom(`flecks ${size}`);
-    const place = (): number => tenths(random() * size);
-    const scatter = (flecks: number): string =>
-      Array.from({ length: flecks }, () => `M${place()} ${place()}${fleck(random)}`).join("");
+    // One fleck to a cell, because a clump would show where the tile repeats.
+    const scatter = (flecks: number): string => {
+      const across = Math.round(Math.sqrt(flecks));
+      const place = (cell: number): number => tenths(((cell + random()) * size) / across - 1);
+      const fleckIn = (cell: number): string =>
+        `M${place(cell % across)} ${place(Math.floor(cell / across))}${fleck(random)}`;
+      return Array.from({ length: across ** 2 }, (_, cell) => fleckIn(cell)).join("");
+    };
     return [scatter(count / 4), scatter(count)];
   });
   return { size, paths };
@@ -35,11 +40,11 @@ const speck = (smallest: number, largest: number) => (random: Random) => {
 
 // The sides share no factor, so that tiles laid over one another never repeat together.
 export const TILES = {
-  pores: fleckTile(61, 320, speck(0.9, 2.2)),
-  pits: fleckTile(149, 320, speck(1.4, 3.4)),
-  fibres: fleckTile(113, 440, (random) => {
-    const [dx, dy] = [between(random, -3.5, 3.5), between(random, 1, 5)].map(tenths);
-    return `l${dx} ${dy}h1.1l${-dx} ${-dy}z`;
+  pores: fleckTile(53, 640, speck(0.7, 1.7)),
+  pits: fleckTile(127, 560, speck(1, 2.8)),
+  fibres: fleckTile(71, 560, (random) => {
+    const [dx, dy] = [between(random, -1.6, 1.6), between(random, 0.8, 2.4)].map(tenths);
+    return `l${dx} ${dy}h1.2l${-dx} ${-dy}z`;
   }),
 };
 
@@ -62,7 +67,7 @@ export function flecks(
 /** Where along a gradient, from 0 to 1, and how opaque. */
 export type Stop = [offset: number, opacity: number, colour?: string];
 
-export function stopNodes(stops: readonly Stop[], colour: string): DrawingNode[] {
+function stopNodes(stops: readonly Stop[], colour: string): DrawingNode[] {
   return stops.map(([offset, opacity, stopColor = colour]) =>
     node("stop", {
       offset: Math.round(offset * 1e4) / 1e4,
@@ -95,6 +100,24 @@ export function wash(
   );
 }
 
+/** A round gradient, painted only as far as it reaches. */
+export function spot(
+  id: string,
+  at: { x: number; y: number; radius: number },
+  colour: string,
+  stops: readonly Stop[],
+): Layer {
+  const [cx, cy, r] = [at.x, at.y, at.radius].map(Math.round);
+  return {
+    def: node(
+      "radialGradient",
+      { id, gradientUnits: "userSpaceOnUse", cx, cy, r },
+      stopNodes(stops, colour),
+    ),
+    paint: node("path", { d: rectPath(cx - r, cy - r, 2 * r, 2 * r), fill: `url(#${id})` }),
+  };
+}
+
 /** Stops that wander between clear and `strongest`, mostly near clear. */
 export function wanderingStops(random: Random, count: number, strongest: number): Stop[] {
   return Array.from({ length: count }, (_, i) => [
@@ -116,8 +139,8 @@ export function headWear({ height, random }: Sheet, paper: string, strength = 1)
     });
   return [
     streaks(column, between(random, 0.5, 2), 0.45),
-    streaks(column, 26, 0.11),
-    streaks(row, height / 22, 0.1),
+    streaks(column, 30, 0.07),
+    streaks(row, height / 14, 0.04),
   ];
 }
 

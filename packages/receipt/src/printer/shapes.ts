@@ -75,7 +75,7 @@ export function polylinePath(points: Polyline): string {
 }
 
 export function circlePolyline(x: number, y: number, radius: number): Polyline {
-  const corners = 4 * Math.ceil(3 + radius / 10);
+  const corners = 4 * Math.ceil(3 + radius / 8);
   const points: number[] = [];
   for (let corner = 0; corner <= corners; corner++) {
     const angle = (2 * Math.PI * corner) / corners;

@@ -1,4 +1,4 @@
-import { distanceFigure, printClock } from "@route-receipt/workout";
+import { distanceFigure, type Outline, printClock } from "@route-receipt/workout";
 
 import { dial } from "../blocks/dial";
 import { markWordOf, nameOf, roundingLine, sayEntry } from "../blocks/entries";
@@ -11,12 +11,27 @@ import { headedRule, rule } from "../blocks/rules";
 import type { Facts, WorkoutFacts } from "../facts/facts";
 import { printHours, printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
-import { circlePolyline, framePath, polylinePath, rectPath } from "../printer/shapes";
+import { type Box, circlePolyline, framePath, polylinePath, rectPath } from "../printer/shapes";
 import { FONTS } from "../type/fonts";
 
 const TIP_PERCENTS = [10, 15, 20];
 const CUTLERY_WIDTH = 44;
 const RIM = 24;
+
+/** The largest box for the route that keeps all of it inside a circle. */
+function boxInCircle({ xy, bounds }: Outline, x: number, y: number, radius: number): Box {
+  const [reachX, reachY] = [(bounds.maxX - bounds.minX) / 2, (bounds.maxY - bounds.minY) / 2];
+  let farthest = 1;
+  for (let i = 0; i < xy.length; i += 2)
+    farthest = Math.max(
+      farthest,
+      Math.hypot(xy[i] - bounds.minX - reachX, xy[i + 1] - bounds.minY - reachY),
+    );
+  const [across, down] = [reachX, reachY].map(
+    (reach) => Math.ceil((radius * reach) / farthest) + 1,
+  );
+  return { x: x - across, y: y - down, width: 2 * across, height: 2 * down };
+}
 
 /** The route, served on a plate between a fork and a knife. */
 function placeSetting(roll: Roll, facts: WorkoutFacts): void {
@@ -71,12 +86,7 @@ function placeSetting(roll: Roll, facts: WorkoutFacts): void {
       height: 2 * reach - 4,
     });
   }
-  const spanX = outline.bounds.maxX - outline.bounds.minX;
-  const spanY = outline.bounds.maxY - outline.bounds.minY;
-  const [across, down] = [spanX, spanY].map(
-    (span) => Math.ceil((well * span) / (Math.hypot(spanX, spanY) || 1)) + 1,
-  );
-  const dish = { x: x - across, y: y - down, width: 2 * across, height: 2 * down };
+  const dish = boxInCircle(outline, x, y, well);
   routeKey(roll, routeIn(roll, outline, insetBox(dish, -ROUTE_MARGIN), 4, words).ends, words);
 }
 

@@ -1,7 +1,7 @@
 import { seededRandom } from "@route-receipt/workout";
 
 import { entryBars } from "../blocks/entries";
-import { bigLine, featLines, statList, totalLine } from "../blocks/figures";
+import { bigFigure, bigLine, featLines, statList, totalLine } from "../blocks/figures";
 import { ledger } from "../blocks/ledger";
 import { roundel } from "../blocks/pictograms";
 import { picture } from "../blocks/picture";
@@ -26,12 +26,14 @@ export function standard(roll: Roll, facts: Facts): void {
   roll.band(() =>
     roll.pair(facts.title, facts.kind === "workout" ? facts.serial : "", { font: FONTS.strong }),
   );
+  roll.feed(10);
   if (facts.kind === "period") roll.centred(facts.category, FONTS.label);
-  picture(roll, facts, 360);
+  bigFigure(roll, facts.headline, FONTS.giant);
+  picture(roll, facts, 340);
   rule(roll);
 
   if (items) {
-    roll.pair(items.labelHead || items.title, items.amountUnit || items.title, {
+    roll.pair(items.labelHead || items.title, items.labelHead ? items.title : items.amountUnit, {
       font: FONTS.label,
     });
     entryBars(roll, items, facts);

@@ -44,6 +44,8 @@ type FontStyle = Partial<Stretch> & {
   /** Each dot is struck again one place to its right. */
   emphasised?: boolean;
   keepsCase?: boolean;
+  /** Points and colons give up half their cell, which at display sizes would look like a space. */
+  isKerned?: boolean;
 };
 
 type Glyph = { path: string; advance: number };
@@ -93,7 +95,7 @@ export class Font {
   }
 
   widthOf(text: string): number {
-    if (PLAIN_ASCII.test(text)) return text.length * this.cell;
+    if (!this.style.isKerned && PLAIN_ASCII.test(text)) return text.length * this.cell;
     return this.glyphsOf(text).reduce((width, { advance }) => width + advance, 0);
   }
 
@@ -129,8 +131,10 @@ export class Font {
       this.typeface.height,
       this.style.emphasised ? struck : isDot,
     );
-    const advance = isCombining(String.fromCodePoint(code)) ? 0 : width;
-    for (const contour of contours) contour.x += advance - width;
+    const character = String.fromCodePoint(code);
+    const isKerned = this.style.isKerned && ".,:".includes(character);
+    const advance = isCombining(character) ? 0 : isKerned ? width / 2 : width;
+    for (const contour of contours) contour.x -= isKerned ? advance / 2 : width - advance;
     const path = contourPath(contours, advance, this.stretch);
     return (this.glyphs[code] = { path, advance: advance * this.stretch.wide });
   }
