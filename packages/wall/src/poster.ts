@@ -46,14 +46,14 @@ export async function drawPoster(
   routes: readonly WallRoute[],
   options: PosterOptions,
 ): Promise<Drawing> {
-  const { picture, key } = await drawView(routes, options);
+  const { view, picture, key } = await drawView(routes, options);
   return [
     { d: rectPath({ x: 0, y: 0, ...POSTER_SIZE }), fill: WALL_PALETTES[options.theme].paper },
     { x: PICTURE.x, y: PICTURE.y, marks: picture },
     { marks: drawTitle(routes, options) },
     { marks: drawFigures(routes, options) },
     { x: RIGHT, y: TOPS.figures, marks: key },
-    { marks: drawColophon(options) },
+    { marks: drawColophon({ ...options, view }) },
   ];
 }
 
@@ -67,25 +67,20 @@ export function posterTitle(routes: readonly WallRoute[]): string {
 async function drawView(
   routes: readonly WallRoute[],
   options: PosterOptions,
-): Promise<{ picture: Drawing; key: Mark[] }> {
-  const { view, theme, grid = DEFAULT_GRID } = options;
-  if (view === "grid") return { picture: drawGridSheet(routes, PICTURE, grid, options), key: [] };
+): Promise<{ view: WallView; picture: Drawing; key: Mark[] }> {
+  const { view: asked, theme, grid = DEFAULT_GRID } = options;
+  if (asked === "grid")
+    return { view: asked, picture: drawGridSheet(routes, PICTURE, grid, options), key: [] };
 
   const sheet = composeSheet(routes, PICTURE);
-  const picture: Mark[] = [
-    { marks: await drawSheet(sheet, wholeSheet(sheet), { ...options, view }) },
-  ];
+  const { view, drawing } = await drawSheet(sheet, wholeSheet(sheet), { ...options, view: asked });
+  const picture: Mark[] = [{ marks: drawing }];
   if (sheet.panels.length === 1) picture.push(frameRound({ ...PICTURE, x: 0, y: 0 }, theme));
+  const key: Mark[] = [];
   if (view === "heat")
-    return {
-      picture,
-      key: [{ x: -HEAT_KEY_SIZE.width, marks: drawHeatKey(heatCeiling(sheet), theme) }],
-    };
-  return { picture, key: showsMap(options) ? [...drawTypeKey(typesOf(routes), theme)] : [] };
-}
-
-function showsMap({ view, atlas }: PosterOptions): boolean {
-  return view === "map" && Boolean(atlas);
+    key.push({ x: -HEAT_KEY_SIZE.width, marks: drawHeatKey(heatCeiling(sheet), theme) });
+  if (view === "map") key.push(...drawTypeKey(typesOf(routes), theme));
+  return { view, picture, key };
 }
 
 function* drawTitle(routes: readonly WallRoute[], { title, theme }: PosterOptions): Drawing {
@@ -129,8 +124,7 @@ function* drawFigures(routes: readonly WallRoute[], { theme, units }: PosterOpti
   }
 }
 
-function* drawColophon(options: PosterOptions): Drawing {
-  const { theme, freeMark } = options;
+function* drawColophon({ view, theme, freeMark }: PosterOptions): Drawing {
   const { faint } = WALL_PALETTES[theme];
   const setting = { y: TOPS.colophon, height: 10 };
   const maker = WORDING.brand.toUpperCase();
@@ -138,6 +132,5 @@ function* drawColophon(options: PosterOptions): Drawing {
     ...setting,
     x: MARGIN,
   });
-  if (showsMap(options))
-    yield lettering(MAP_CREDITS, faint, { ...setting, x: RIGHT, align: "right" });
+  if (view === "map") yield lettering(MAP_CREDITS, faint, { ...setting, x: RIGHT, align: "right" });
 }

@@ -13,12 +13,14 @@ import { proStrings } from "@/src/features/pro/strings";
 import { receiptStrings } from "@/src/features/receipts/strings";
 import { summaryStrings } from "@/src/features/summaries/strings";
 import { wallStrings } from "@/src/features/wall/strings";
+import { widgetStrings } from "@/src/features/widgets/strings";
 
 import { commonStrings } from "./common";
 
 /** One namespace for each feature, kept in that feature's strings.ts. */
 const english = {
   common: commonStrings,
+  widgets: widgetStrings,
   privacy: privacyStrings,
   pro: proStrings,
   home: homeStrings,

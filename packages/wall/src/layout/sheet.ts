@@ -32,7 +32,8 @@ export type Pane = {
 };
 
 /** A home town gets the most room, and a holiday's one run still gets enough. */
-const ROOM_EXPONENT = 0.55;
+const ROOM_EXPONENT = 0.65;
+const EVEN_SHARE = 0.3;
 const GUTTER = 10;
 const CAPTION_HEIGHT = 32;
 /** About 0.3 m to a point. */
@@ -49,8 +50,10 @@ export function composeSheet(routes: readonly WallRoute[], size: Size, margin = 
   }
 
   const gutter = GUTTER * Math.min(1, 4 / Math.sqrt(clusters.length));
+  const claims = clusters.map((cluster) => cluster.routes.length ** ROOM_EXPONENT);
+  const allowance = (EVEN_SHARE * claims.reduce((sum, claim) => sum + claim, 0)) / claims.length;
   const boxes = shelve(
-    clusters.map((cluster) => cluster.routes.length ** ROOM_EXPONENT),
+    claims.map((claim) => claim + allowance),
     { width: width - 2 * margin + gutter, height: height - 2 * margin + gutter },
   );
   const panels = clusters.map((cluster, index): Panel => {

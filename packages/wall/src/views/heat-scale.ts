@@ -38,11 +38,10 @@ export function heatColour(share: number, theme: WallTheme): string {
   return `#${channels.join("")}`;
 }
 
-/** The counts to print under the ramp: both ends, and the powers of ten that have room between. */
+/** The counts to print under the ramp: both ends, and the round numbers that have room between. */
 export function heatTicks(ceiling: number): number[] {
-  const ticks = [1];
-  for (let count = 10; heatShare(count, ceiling) < 0.71; count *= 10) ticks.push(count);
-  return [...ticks, ceiling];
+  const between = ceiling <= 20 ? [2, 5] : [10, 100, 1000];
+  return [1, ...between.filter((count) => heatShare(count, ceiling) < 0.71), ceiling];
 }
 
 /** An estimate from an even sample, so that ten years cost no more than one. */

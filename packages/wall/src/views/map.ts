@@ -13,20 +13,25 @@ import { penFor } from "./pen";
 /** In a smaller pane, place names would cover the routes. */
 const LABELLED_SIDE = 150;
 
-/** Where there is no base map, line art stands in. */
+/** Line art stands in for a panel whose tiles cannot be read. Null if that is so of them all. */
 export async function drawMap(
   sheet: Sheet,
   over: Viewport,
   look: Look,
   atlas: Atlas,
-): Promise<Drawing> {
-  const panes = await Promise.all(
-    panesOf(sheet, over).map(async (pane) => {
-      const layers = await loadBaseMap(atlas, pane.viewport, look.theme);
-      return inPane(pane, layers ? mapRoutes(pane, layers, look) : inkRoutes(pane, look));
-    }),
+): Promise<Drawing | null> {
+  const panes = panesOf(sheet, over);
+  const maps = await Promise.all(
+    panes.map(({ viewport }) => loadBaseMap(atlas, viewport, look.theme)),
   );
-  return [...panes, { marks: drawFrames(sheet, over, look) }];
+  if (!maps.some(Boolean)) return null;
+  return [
+    ...panes.map((pane, index) => {
+      const map = maps[index];
+      return inPane(pane, map ? mapRoutes(pane, map, look) : inkRoutes(pane, look));
+    }),
+    { marks: drawFrames(sheet, over, look) },
+  ];
 }
 
 function* mapRoutes(pane: Pane, { ground, labels }: BaseMap, { theme }: Look): Drawing {

@@ -30,12 +30,17 @@ export function* drawFrames({ panels }: Sheet, over: Viewport, look: Look): Draw
   }
 }
 
-function* drawCaption({ cityName, routes }: Cluster, strip: Rect, { theme, units }: Look): Drawing {
+function* drawCaption(
+  { cityName, neighbours, routes }: Cluster,
+  strip: Rect,
+  { theme, units }: Look,
+): Drawing {
   const { ink, faint } = WALL_PALETTES[theme];
   const { x, y, width: maxWidth } = strip;
   const room = Math.min(TALLEST_CAPTION, strip.height);
 
-  const name = (cityName ?? WORDING.unknownCity).toUpperCase();
+  const city = (cityName ?? WORDING.unknownCity).toUpperCase();
+  const name = neighbours > 0 ? `${city} +${neighbours}` : city;
   const nameHeight = room * Math.max(0.34, Math.min(0.5, maxWidth / letteringWidth(name, room)));
   yield lettering(name, ink, { x, y: y + room * 0.62 - nameHeight, height: nameHeight, maxWidth });
 

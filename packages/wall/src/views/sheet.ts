@@ -9,11 +9,16 @@ import { drawMap } from "./map";
 
 export type SheetView = Exclude<WallView, "grid">;
 
-/** Without an atlas, line art stands in for the Map view. */
 export type SheetLook = Look & { view: SheetView; atlas?: Atlas | null };
 
-export async function drawSheet(sheet: Sheet, over: Viewport, look: SheetLook): Promise<Drawing> {
-  if (look.view === "heat") return drawHeat(sheet, over, look);
-  if (look.view === "map" && look.atlas) return drawMap(sheet, over, look, look.atlas);
-  return drawLine(sheet, over, look);
+/** Also says which view it drew: where no tiles can be read, line art stands in for the map. */
+export async function drawSheet(
+  sheet: Sheet,
+  over: Viewport,
+  look: SheetLook,
+): Promise<{ view: SheetView; drawing: Drawing }> {
+  const { view, atlas } = look;
+  if (view === "heat") return { view, drawing: drawHeat(sheet, over, look) };
+  const map = view === "map" && atlas && (await drawMap(sheet, over, look, atlas));
+  return map ? { view, drawing: map } : { view: "line", drawing: drawLine(sheet, over, look) };
 }

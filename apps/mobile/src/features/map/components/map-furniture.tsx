@@ -11,10 +11,10 @@ import { useTheme } from "@/src/components/theme/theme-scope";
 import { useSettings } from "@/src/features/settings/hooks/use-settings";
 import { DrawingView } from "@/src/features/wall/components/drawing-view";
 
-type Props = { viewport: Viewport };
+type Props = { viewport: Viewport; hasScale?: boolean };
 
 /** The scale bar and the credits, along the bottom of a map. */
-export function MapFurniture({ viewport }: Props) {
+export function MapFurniture({ viewport, hasScale = true }: Props) {
   const { scheme: theme } = useTheme();
   const { units } = useSettings();
   const strip = { ...viewport, height: FURNITURE_HEIGHT };
@@ -28,7 +28,10 @@ export function MapFurniture({ viewport }: Props) {
     >
       <DrawingView
         size={strip}
-        drawing={[...drawScaleBar(strip, { theme, units }), ...drawCredits(strip, theme)]}
+        drawing={[
+          ...(hasScale ? drawScaleBar(strip, { theme, units }) : []),
+          ...drawCredits(strip, theme),
+        ]}
       />
     </View>
   );

@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+import type { SheetView, WallRoute, WallView } from "@route-receipt/wall";
+import { lazy, type ReactNode, Suspense, useCallback, useState } from "react";
+import { View } from "react-native";
+
+import { Waiting } from "@/src/components/blank-slate";
+import { loadSkia } from "@/src/lib/skia";
+
+import { GridFooter } from "./grid-footer";
+import { GridView } from "./grid-view";
+import { RouteList } from "./route-list";
+import type { Arrangement } from "../domain/grid-rows";
+import { useSize } from "../hooks/use-size";
+
+const SheetStage = lazy(async () => {
+  await loadSkia();
+  return { default: (await import("./sheet-stage")).SheetStage };
+});
+
+type Props = {
+  routes: readonly WallRoute[];
+  view: WallView;
+  arrangement: Arrangement;
+  /** Shown in place of the view. */
+  listed: readonly WallRoute[] | null;
+  onArrange: (arrangement: Arrangement) => void;
+  onList: (routes: readonly WallRoute[]) => void;
+  onChooseCity: (cityId: string | null) => void;
+};
+
+/** The grid and the list lie over the canvas instead of replacing it, so its camera is kept. */
+export function WallBody({
+  routes,
+  view,
+  arrangement,
+  listed,
+  onArrange,
+  onList,
+  onChooseCity,
+}: Props) {
+  const navigation = useNavigation();
+  const [size, onLayout] = useSize();
+  const [sheetView, setSheetView] = useState<SheetView>("line");
+  if (view !== "grid" && view !== sheetView) setSheetView(view);
+  const open = useCallback(
+    ({ workout }: WallRoute) => navigation.navigate("Receipt", { workoutId: workout.id }),
+    [navigation],
+  );
+
+  return (
+    <View className="flex-1 border-t border-border" onLayout={onLayout}>
+      {size && (
+        <Tier isCovered={view === "grid" || listed !== null}>
+          <Suspense fallback={<Waiting />}>
+            <SheetStage
+              routes={routes}
+              view={sheetView}
+              size={size}
+              onOpen={open}
+              onList={onList}
+              onChooseCity={onChooseCity}
+            />
+          </Suspense>
+        </Tier>
+      )}
+      {size && view === "grid" && (
+        <Tier isCovered={listed !== null}>
+          <GridView routes={routes} arrangement={arrangement} width={size.width} onOpen={open} />
+          <GridFooter arrangement={arrangement} onChange={onArrange} />
+        </Tier>
+      )}
+      {listed && (
+        <Tier isCovered={false}>
+          <RouteList routes={listed} onOpen={open} />
+        </Tier>
+      )}
+    </View>
+  );
+}
+
+function Tier({ isCovered, children }: { isCovered: boolean; children: ReactNode }) {
+  return (
+    <View
+      aria-hidden={isCovered}
+      className={`absolute inset-0 ${isCovered ? "web:invisible" : "web:visible"}`}
+    >
+      {children}
+    </View>
+  );
+}
