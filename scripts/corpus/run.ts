@@ -1,10 +1,12 @@
 import { existsSync } from "node:fs";
 import { join, resolve } from "node:path";
 
+import { checkHistories } from "./history";
 import type { Step } from "./step";
+import { checkStreetPacks } from "./street-packs";
 import { checkWorkoutFiles } from "./workout-files";
 
-const STEPS: Step[] = [checkWorkoutFiles];
+const STEPS: Step[] = [checkWorkoutFiles, checkHistories, checkStreetPacks];
 
 const [path] = process.argv.slice(2);
 const folder = resolve(process.env.INIT_CWD ?? ".", path ?? "");

@@ -70,5 +70,5 @@ export async function readHistory(paths: readonly string[], veil = NO_VEIL): Pro
 }
 
 export function requireWorkouts({ workouts }: History): void {
-  if (workouts.length === 0) throw new Failure("No workouts were found.");
+  if (workouts.length === 0) throw new Failure("no workouts were found");
 }

@@ -18,7 +18,7 @@ function zoneSecret(): string {
     if (!secret) throw new Error("it is empty, so delete it");
     return secret;
   } catch (error) {
-    throw new Failure(`Zones need the secret in ${path}: ${systemMessage(error)}.`);
+    throw new Failure(`zones need the secret in ${path}: ${systemMessage(error)}`);
   }
 }
 

@@ -17,7 +17,7 @@ export async function writeImage(path: string, svg: string, pngWidthPx: number):
   try {
     writeFileSync(path, content);
   } catch (error) {
-    throw new Failure(`Could not write ${path}: ${systemMessage(error)}.`);
+    throw new Failure(`could not write ${path}: ${systemMessage(error)}`);
   }
   console.log(path);
 }

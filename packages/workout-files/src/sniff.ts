@@ -1,4 +1,4 @@
-export type Kind =
+type Kind =
   | "empty"
   | "zip"
   | "gzip"
@@ -7,8 +7,9 @@ export type Kind =
   | "tcx"
   | "healthExport"
   | "backup"
+  | "stravaList"
   | "utf16"
-  | "unknown";
+  | "unknownFormat";
 
 export const SNIFF_BYTES = 8192;
 export const BACKUP_FORMAT = "route-receipt-backup";
@@ -30,6 +31,7 @@ const KIND_BY_ROOT = new Map<string | undefined, Kind>([
 
 /** A Health export's root comes after pages of DTD, so the DOCTYPE's name serves as well. */
 const ROOT_NAME = /^\s*<(?:!DOCTYPE\s+)?(?:[\w.-]+:)?(\w+)/;
+const STRAVA_HEADER = /^(?=[^\n<]*activity type)(?=[^\n<]*filename)/i;
 const PROLOGUE = /<\?.*?\?>|<!--.*?-->/gs;
 
 /** Goes by content alone: exports are often misnamed, and Apple translates its file names. */
@@ -42,5 +44,6 @@ export function sniff(head: Uint8Array): Kind {
   const text = new TextDecoder().decode(head).trimStart();
   if (text === "" && head.length < SNIFF_BYTES) return "empty";
   if (text.startsWith(`{"format":"${BACKUP_FORMAT}"`)) return "backup";
-  return KIND_BY_ROOT.get(ROOT_NAME.exec(text.replace(PROLOGUE, ""))?.[1]) ?? "unknown";
+  if (STRAVA_HEADER.test(text)) return "stravaList";
+  return KIND_BY_ROOT.get(ROOT_NAME.exec(text.replace(PROLOGUE, ""))?.[1]) ?? "unknownFormat";
 }

@@ -80,6 +80,7 @@ describe("a zip", () => {
 2,"May 4, 2026, 6:30:00 AM","Up
 and down",Hike,250,1.00,activities/2.tcx.gz,250.0,250.0,1000.0
 3,"May 5, 2026, 1:00:00\u202fPM",Treadmill,Run,1600,5.00,,1600.0,1500.0,5000.0
+4,"May 6, 2026, 1:00:00 PM",Edited in a spreadsheet,Run,1600,5.00,,1600.0,1500.0,"5,000"\r
 `;
     const { workouts, skipped } = await readAll({
       "export_1.zip": zipSync({
@@ -89,7 +90,7 @@ and down",Hike,250,1.00,activities/2.tcx.gz,250.0,250.0,1000.0
         "bikes.csv": bytesOf("Bike Name\n"),
       }),
     });
-    expect(skipped).toEqual([]);
+    expect(skipped).toMatchObject([{ reason: "damaged", detail: '"5,000" is not a number' }]);
     expect(workouts).toMatchObject([
       {
         type: "run",

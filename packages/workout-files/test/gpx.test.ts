@@ -10,8 +10,8 @@ import { leg, LISBON, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 import { gzipSync } from "fflate";
 import { describe, expect, it } from "vitest";
 
-import { writeGpx } from "../src";
 import { bytesOf, gpxAround, gpxOf, readAll, trkOf } from "./builders";
+import { writeGpx } from "../src/write-gpx";
 
 const HOUR_MS = 3_600_000;
 const points = leg({ metres: 2000, everySeconds: 5 });

@@ -7,7 +7,9 @@ export type Chunks = AsyncIterable<Uint8Array>;
 
 const READ_BYTES = 128 * 1024;
 /** Deflate can grow a thousandfold, so it is fed in sips. */
-const SIP_BYTES = 16 * 1024;
+const SIP_BYTES = 4 * 1024;
+/** Text made from pieces this small is collected as soon as it has been read. */
+const PIECE_BYTES = 32 * 1024;
 
 export async function* chunksOf(file: SourceFile, from = 0, to = file.size): Chunks {
   if (to > file.size) throw new Unreadable("cutOff");
@@ -18,7 +20,8 @@ export async function* chunksOf(file: SourceFile, from = 0, to = file.size): Chu
 export async function* unpacked(packed: Chunks, inflater: Inflate | Gunzip): Chunks {
   const output: Uint8Array[] = [];
   inflater.ondata = (chunk) => {
-    if (chunk.length > 0) output.push(chunk);
+    for (let offset = 0; offset < chunk.length; offset += PIECE_BYTES)
+      output.push(chunk.subarray(offset, offset + PIECE_BYTES));
   };
   try {
     for await (const chunk of packed) {

@@ -1,10 +1,13 @@
 import { groupBy } from "@route-receipt/workout";
 
+import type { Sport } from "../formats/sport";
 import { baseName } from "../source-file";
 import type { Entry } from "./entry";
 
 /** Files that came together, in one zip or one selection, and may refer to each other. */
 export class Shelf {
+  /** What a list says of the files that it names. */
+  readonly sports = new Map<Entry, Sport>();
   private readonly byBaseName: Map<string, Entry[]>;
   private readonly claimed = new Set<Entry>();
 

@@ -1,4 +1,5 @@
 import {
+  pausesBetween,
   LIMITS,
   type RoutePoint,
   trackFromSegments,
@@ -13,7 +14,6 @@ import FitParser, {
 
 import { Unreadable } from "../skips";
 import { draftFrom, type Provenance } from "./draft";
-import { pausesBetween } from "./pauses";
 import { sportNamed } from "./sport";
 
 type Session = NonNullable<ParsedFit["sessions"]>[number];

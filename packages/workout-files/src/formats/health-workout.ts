@@ -2,7 +2,6 @@ import type { RoutePoint, WorkoutDraft } from "@route-receipt/workout";
 
 import { Unreadable } from "../skips";
 import { draftFrom } from "./draft";
-import { type Pause, pausesBetween } from "./pauses";
 import { sportNamed } from "./sport";
 import { figureIn, sumOf, tidyName, timeIn } from "./values";
 import { attributeOf, childrenOf, type Element, parseXml } from "./xml";

@@ -2,49 +2,69 @@ import type { WorkoutDraft } from "@route-receipt/workout";
 import moment from "moment";
 import Papa from "papaparse";
 
+import type { Chunks } from "../containers/chunks";
+import { type Entry, wholeText } from "../containers/entry";
+import type { Shelf } from "../containers/shelf";
+import type { Reading } from "../reading";
+import { skipFor, Unreadable } from "../skips";
 import { draftFrom } from "./draft";
-import { type Sport, sportNamed } from "./sport";
+import { sportNamed } from "./sport";
+import { figureIn, tidyName } from "./values";
 
-/** The activities.csv of a Strava export. */
-export type StravaList = {
-  /** TCX knows only running and biking, and a type corrected on Strava is not written to the file. */
-  sportByPath: Map<string, Sport>;
-  /** Activities that were typed in, and so have no file. */
-  manual: WorkoutDraft[];
-};
+/** The cells under a heading. Some headings come twice: for people, then in metres and seconds. */
+type Row = (heading: string) => string[];
 
 const DATE_PATTERNS = ["MMM D, YYYY, h:mm:ss A", "D MMM YYYY, HH:mm:ss", "YYYY-MM-DD HH:mm:ss"];
 
-/** Null unless it is Strava's list, in English. */
-export function readStravaList(text: string): StravaList | null {
-  const [header = [], ...rows] = Papa.parse<string[]>(text, { skipEmptyLines: "greedy" }).data;
-  if (!["Activity Type", "Filename"].every((name) => header.includes(name))) return null;
+function rowsOf(text: string): Row[] {
+  const [header, ...rows] = Papa.parse<string[]>(text.replaceAll("\r\n", "\n"), {
+    skipEmptyLines: "greedy",
+    transform: (cell) => cell.trim(),
+  }).data;
+  const headings = header.map((heading) => heading.toLowerCase());
+  return rows.map(
+    (cells) => (heading) => cells.filter((_, column) => headings[column] === heading),
+  );
+}
 
-  const list: StravaList = { sportByPath: new Map(), manual: [] };
-  // "Distance" comes twice: in the athlete's own unit, then in metres. Old exports lack the second.
-  const hasMetres = header.indexOf("Distance") !== header.lastIndexOf("Distance");
-  for (const row of rows) {
-    const cell = (name: string): string => row[header.lastIndexOf(name)]?.trim() ?? "";
-    const sport = sportNamed(cell("Activity Type"));
-    if (cell("Filename")) {
-      list.sportByPath.set(cell("Filename"), sport);
-      continue;
+function typedInDraft(row: Row): WorkoutDraft {
+  const figure = (heading: string): number | undefined => figureIn(row(heading).at(-1));
+  const [date = ""] = row("activity date");
+  const start = moment.utc(tidyName(date).replace("Sept", "Sep"), DATE_PATTERNS, "en", true);
+  if (!start.isValid()) throw new Unreadable("noTimes", `"${tidyName(date)}" is not a date`);
+  const elapsedSeconds = figure("elapsed time") ?? 0;
+  return draftFrom(
+    { format: "strava-list", app: "Strava" },
+    {
+      ...sportNamed(row("activity type")[0]),
+      startMs: start.valueOf(),
+      endMs: start.valueOf() + elapsedSeconds * 1000,
+      activeSeconds: figure("moving time"),
+      // The first is in a unit that the file does not name.
+      distanceM: figureIn(row("distance")[1]),
+      energyKcal: figure("calories"),
+    },
+  );
+}
+
+/**
+ * Strava's activities.csv gives the type of each file: TCX knows only running and biking, and a type
+ * corrected on Strava is not written to the file. Activities that were typed in have only their row.
+ */
+export async function* readStravaList(
+  entry: Entry,
+  chunks: Chunks,
+  shelf: Shelf,
+): AsyncIterable<Reading> {
+  for (const row of rowsOf(await wholeText(entry, chunks))) {
+    const [path] = row("filename");
+    const activity = path ? shelf.find(path, entry) : undefined;
+    if (activity) shelf.sports.set(activity, sportNamed(row("activity type")[0]));
+    if (path) continue;
+    try {
+      yield { file: entry.name, draft: typedInDraft(row) };
+    } catch (error) {
+      yield skipFor(entry.name, error);
     }
-    const date = cell("Activity Date").replace(/\s/g, " ").replace("Sept", "Sep");
-    const startMs = moment.utc(date, DATE_PATTERNS, "en", true).valueOf();
-    list.manual.push(
-      draftFrom(
-        { format: "strava-list", app: "Strava" },
-        {
-          ...sport,
-          startMs,
-          endMs: startMs + Number(cell("Elapsed Time")) * 1000,
-          activeSeconds: Number(cell("Moving Time")),
-          distanceM: hasMetres ? Number(cell("Distance")) : undefined,
-          energyKcal: Number(cell("Calories")),
-        },
-      ),
-    );
   }
-  return list;
 }

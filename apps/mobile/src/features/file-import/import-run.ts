@@ -2,6 +2,7 @@ import { AppState } from "react-native";
 
 import { store } from "@/db";
 import { i18n } from "@/src/i18n";
+import { createBreather } from "@/src/lib/breather";
 import { explainFault } from "@/src/lib/faults";
 import { navigator } from "@/src/lib/routes";
 import { createSignal } from "@/src/lib/signal";
@@ -18,10 +19,7 @@ export type ImportRun =
 /** Lives outside the screen, so an import carries on while the user looks at other things. */
 export const importRun = createSignal<ImportRun>({ stage: "idle" });
 
-/** The longest stretch of reading between two turns of the screen. */
-const TURN_MS = 50;
-
-export function printReceipt(workoutId: string): void {
+export function openPrinting(workoutId: string): void {
   navigator.navigate("Receipt", { workoutId, print: true });
 }
 
@@ -36,7 +34,7 @@ function announce({ ending, addedCount, mergedCount, skipped, newestId }: Import
     showToast(i18n.t(`fileImport:ending.${ending}`), action);
   } else if (isPlainSuccess && newestId) {
     if (addedCount > 1) showToast(i18n.t("fileImport:addedToast", { count: addedCount }));
-    printReceipt(newestId);
+    openPrinting(newestId);
   }
 }
 
@@ -49,13 +47,11 @@ export async function startImport({ files, release }: Selection): Promise<void> 
   const stop = (): void => controller.abort();
   importRun.set({ stage: "reading", progress: { share: 0, foundCount: 0 }, stop });
 
-  let turnDueMs = 0;
+  const breathe = createBreather();
   async function onProgress(progress: ImportProgress): Promise<void> {
     // Timers crawl or stand still in the background, where there is no screen to keep up.
-    if (performance.now() < turnDueMs || AppState.currentState === "background") return;
-    importRun.set({ stage: "reading", progress, stop });
-    await new Promise((resolve) => setTimeout(resolve));
-    turnDueMs = performance.now() + TURN_MS;
+    if (AppState.currentState !== "background")
+      await breathe(() => importRun.set({ stage: "reading", progress, stop }));
   }
 
   try {

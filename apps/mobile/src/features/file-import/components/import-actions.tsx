@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Button } from "@/src/components/button";
 
-import { type ImportRun, printReceipt, startImport } from "../import-run";
+import { type ImportRun, openPrinting, startImport } from "../import-run";
 import { pickFiles } from "../picking/pick-files";
 
 type Props = { run: ImportRun };
@@ -24,7 +24,7 @@ export function ImportActions({ run }: Props) {
         <Button
           icon="receipt-outline"
           label={t("printNewest")}
-          onPress={() => printReceipt(newestId)}
+          onPress={() => openPrinting(newestId)}
         />
       )}
       {run.stage === "reading" ? (

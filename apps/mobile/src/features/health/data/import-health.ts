@@ -6,16 +6,18 @@ import { deleteWorkouts } from "@/src/features/workouts/data/edit-workouts";
 import { readWorkout } from "@/src/features/workouts/data/read-workouts";
 import { saveWorkouts } from "@/src/features/workouts/data/save-workouts";
 import { inBatches } from "@/src/lib/batches";
+import { createBreather } from "@/src/lib/breather";
 
 import { type RouteReading, saveRoutes, settleRoute } from "./import-routes";
 import {
   findNews,
   findWorkoutIds,
+  makeMissingDue,
+  type Missing,
   notePage,
   readCursor,
   readDueRoutes,
-  readNewestWithheld,
-  releaseWithheldRoutes,
+  readNewestMissing,
   type StoredRecord,
   workoutIdOf,
 } from "./records";
@@ -27,6 +29,8 @@ export type ImportProgress =
 export type ImportOptions = {
   feed?: Feed;
   nowMs?: number;
+  /** Costs one read, and finds the routes that iOS was hiding if they have been allowed since. */
+  looksForUnseenRoutes?: boolean;
   /** Once aborted, the import ends at its next step and can be run again. */
   signal?: AbortSignal;
   onProgress?: (progress: ImportProgress) => void;
@@ -45,17 +49,6 @@ type Job = ImportOptions & {
 };
 
 const ROUTES_AT_ONCE = 25;
-const SLICE_MS = 24;
-
-/** Awaited often, it hands the thread back to the screen once in each slice of time. */
-function createBreather(): () => Promise<void> {
-  let sliceEndMs = performance.now() + SLICE_MS;
-  return async () => {
-    if (performance.now() < sliceEndMs) return;
-    await new Promise((resolve) => setTimeout(resolve));
-    sliceEndMs = performance.now() + SLICE_MS;
-  };
-}
 
 /** Returns the workouts that are new to the app. */
 async function savePage(job: Job, page: WorkoutPage, isFirstImport: boolean): Promise<Workout[]> {
@@ -124,11 +117,12 @@ async function completeNewest(job: Job, added: readonly Workout[]): Promise<Work
   return added.some(({ id }) => id === keptId) ? readWorkout(store, keptId) : null;
 }
 
-/** Android does not say when the user allows all routes, so one withheld route is tried. */
-async function retryWithheld({ store, health, feed }: Job): Promise<void> {
-  const stored = await readNewestWithheld(store, feed);
-  if (stored && (await health.readRoute(stored.record.recordId)) !== "withheld")
-    await releaseWithheldRoutes(store);
+/** Neither platform says when the user allows routes, so one is tried on behalf of all. */
+async function probeMissing({ store, health }: Job, missing: Missing): Promise<void> {
+  const stored = await readNewestMissing(store, missing);
+  // An error says nothing of consent, and one that lasts is reported by the reads that follow.
+  const answer = stored && (await health.readRoute(stored.record.recordId).catch(() => null));
+  if (answer && answer !== "withheld") await makeMissingDue(store, missing);
 }
 
 /**
@@ -143,7 +137,8 @@ export async function importHealth(
   const job = { ...options, store, health, feed, nowMs, breathe: createBreather() };
   const cursor = await readCursor(store, feed);
   const added = await importSummaries(job, cursor);
-  await retryWithheld(job);
+  await probeMissing(job, "withheld");
+  if (job.looksForUnseenRoutes) await probeMissing(job, "unseen");
 
   const newest = added.length > 0 ? await completeNewest(job, added) : null;
   if (newest && !job.signal?.aborted) job.onNewest?.(newest, { isFirstImport: cursor === null });
