@@ -4,6 +4,7 @@ const COLOUR_TOKENS = [
   "chrome",
   "card",
   "raised",
+  "desk",
   "border",
   "text",
   "muted",

@@ -6,8 +6,8 @@ import { LINK_PREFIX } from "@/src/lib/links";
 import type { StackRoutes } from "@/src/lib/routes";
 
 // Any app can send a link, so a part that makes no sense falls back to its default.
-const date = (text: string) => z.iso.date().safeParse(text).data;
-const kind = (text: string) => z.enum(PERIOD_KINDS).safeParse(text).data;
+const date = (text: string): string | undefined => z.iso.date().safeParse(text).data;
+const kind = (text: string): string | undefined => z.enum(PERIOD_KINDS).safeParse(text).data;
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [LINK_PREFIX],

@@ -9,7 +9,9 @@ import { linking } from "./linking";
 import { guardScreen } from "./screen-guard";
 import { ImportScreen } from "./screens/import";
 import { PaywallScreen } from "./screens/paywall";
+import { ReceiptScreen } from "./screens/receipt";
 import { StreetMapsScreen } from "./screens/street-maps";
+import { ZonesScreen } from "./screens/zones";
 import { Services } from "./services";
 import { Tabs } from "./tabs";
 
@@ -38,6 +40,12 @@ export function RootStack() {
     >
       <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen
+          name="Receipt"
+          component={ReceiptScreen}
+          getId={({ params }) => params.workoutId}
+          options={({ route }) => ({ animation: route.params.print ? "fade" : "default" })}
+        />
         <Stack.Screen name="StreetMaps" component={StreetMapsScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen
@@ -45,6 +53,7 @@ export function RootStack() {
           component={PaywallScreen}
           options={{ animation: "slide_from_bottom" }}
         />
+        <Stack.Screen name="Zones" component={ZonesScreen} />
       </Stack.Navigator>
       {isReady && <Services />}
     </NavigationContainer>

@@ -6,11 +6,14 @@ import { HealthService } from "@/src/features/health/components/health-service";
 import { openDayOnTap } from "@/src/features/notifications/open-on-tap";
 import { refreshAccess } from "@/src/features/permissions/requests";
 import { useEntitlementWatch } from "@/src/features/pro/hooks/use-entitlement-watch";
+import { CaptureStage } from "@/src/features/receipts/export/capture";
+import { emptyOutbox } from "@/src/features/sharing/hand-over";
 import { useOnForeground } from "@/src/lib/use-on-foreground";
 
 /** What runs, or is drawn, for as long as the app does. Navigation is ready by the time it mounts. */
 export function Services() {
   useCityNaming();
+  useEffect(emptyOutbox, []);
   useOnForeground(refreshAccess);
   useEffect(() => openDayOnTap(), []);
   useEntitlementWatch();
@@ -18,6 +21,7 @@ export function Services() {
     <>
       <HealthService />
       <DropTarget />
+      <CaptureStage />
     </>
   );
 }

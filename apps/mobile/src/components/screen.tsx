@@ -7,6 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./icon-button";
 import { Label } from "./label";
 
+export const HEADER_HEIGHT = 60;
+
 type Props = {
   title: string;
   subtitle?: string;
@@ -25,7 +27,8 @@ export function Screen({ title, subtitle, exit, actions, children }: Props) {
     <View className="flex-1 bg-page" style={{ paddingBottom: exit ? bottom : 0 }}>
       <View className="border-b border-border bg-chrome" style={{ paddingTop: top }}>
         <View
-          className={`min-h-[60px] flex-row items-center gap-1 py-2 pr-2 ${exit ? "pl-1" : "pl-4"}`}
+          style={{ minHeight: HEADER_HEIGHT }}
+          className={`flex-row items-center gap-1 py-2 pr-2 ${exit ? "pl-1" : "pl-4"}`}
         >
           {exit && (
             <IconButton

@@ -10,6 +10,23 @@ export const commonStrings = {
     other: "Other",
   },
   periods: { day: "Day", week: "Week", month: "Month", year: "Year" },
+  previous: {
+    day: "Previous day",
+    week: "Previous week",
+    month: "Previous month",
+    year: "Previous year",
+  },
+  next: { day: "Next day", week: "Next week", month: "Next month", year: "Next year" },
+  /** Patterns for moment. */
+  dates: {
+    weekday: "dddd",
+    full: "dddd D MMMM YYYY",
+    medium: "D MMM YYYY",
+    short: "D MMM",
+    month: "MMMM YYYY",
+    year: "YYYY",
+    time: "HH:mm",
+  },
   allTypes: "All",
   unknownCity: "Unknown",
   back: "Back",

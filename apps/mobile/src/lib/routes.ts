@@ -11,8 +11,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `print` plays the print animation first. */
-  Receipt: { workoutId: string; print?: boolean };
+  /** `print` plays the print animation first. `asShared` shows it masked, as an export is. */
+  Receipt: { workoutId: string; print?: boolean; asShared?: boolean };
   Onboarding: undefined;
   Recorder: undefined;
   Import: undefined;
