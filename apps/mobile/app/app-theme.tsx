@@ -5,12 +5,14 @@ import { Appearance, Platform, useColorScheme } from "react-native";
 
 import { ThemeScope } from "@/src/components/theme/theme-scope";
 import { themeOf } from "@/src/components/theme/tokens";
+import { useThemeColour } from "@/src/features/profile/hooks/use-theme-colour";
 import { useSettings } from "@/src/features/settings/hooks/use-settings";
 
 type Props = { children: ReactNode };
 
 export function AppTheme({ children }: Props) {
-  const { appearance, themeColour } = useSettings();
+  const { appearance } = useSettings();
+  const themeColour = useThemeColour();
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = appearance === "system" ? systemScheme : appearance;
   const theme = useMemo(() => themeOf(scheme, themeColour), [scheme, themeColour]);

@@ -28,6 +28,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Import: "import",
       Paywall: "pro",
       Zones: "zones",
+      Licences: "licences",
       Widgets: "widgets",
       StreetMaps: "street-maps",
     },

@@ -8,6 +8,7 @@ import { navigator, type StackRoutes } from "@/src/lib/routes";
 import { linking } from "./linking";
 import { guardScreen } from "./screen-guard";
 import { ImportScreen } from "./screens/import";
+import { LicencesScreen } from "./screens/licences";
 import { PaywallScreen } from "./screens/paywall";
 import { ReceiptScreen } from "./screens/receipt";
 import { StreetMapsScreen } from "./screens/street-maps";
@@ -54,6 +55,7 @@ export function RootStack() {
           options={{ animation: "slide_from_bottom" }}
         />
         <Stack.Screen name="Zones" component={ZonesScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>
       {isReady && <Services />}
     </NavigationContainer>

@@ -6,6 +6,7 @@ import { HealthService } from "@/src/features/health/components/health-service";
 import { openDayOnTap } from "@/src/features/notifications/open-on-tap";
 import { refreshAccess } from "@/src/features/permissions/requests";
 import { useEntitlementWatch } from "@/src/features/pro/hooks/use-entitlement-watch";
+import { useTabIcon } from "@/src/features/profile/hooks/use-app-icon";
 import { CaptureStage } from "@/src/features/receipts/export/capture";
 import { emptyOutbox } from "@/src/features/sharing/hand-over";
 import { useOnForeground } from "@/src/lib/use-on-foreground";
@@ -17,6 +18,7 @@ export function Services() {
   useOnForeground(refreshAccess);
   useEffect(() => openDayOnTap(), []);
   useEntitlementWatch();
+  useTabIcon();
   return (
     <>
       <HealthService />

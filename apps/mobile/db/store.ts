@@ -16,6 +16,8 @@ export type Store = {
   db: Db;
   /** One transaction, after all earlier ones. Calling it from inside `work` would wait for ever. */
   write<Result>(topics: readonly Topic[], work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Rewrites the file, so that nothing deleted can be read back from it. */
+  scrub(): Promise<void>;
   onChange(listener: (topic: Topic) => void): () => void;
 };
 
@@ -67,6 +69,13 @@ export function createStore(opening: Promise<Sqlite>, migrations: readonly strin
       const result = await writing;
       for (const topic of topics) listeners.forEach((listener) => listener(topic));
       return result;
+    },
+    scrub() {
+      const scrubbing = lastWrite.then(async () =>
+        (await ready).execAsync("VACUUM; PRAGMA wal_checkpoint(TRUNCATE);"),
+      );
+      lastWrite = scrubbing.catch(() => undefined);
+      return scrubbing;
     },
     onChange(listener) {
       listeners.add(listener);

@@ -4,13 +4,15 @@ import { useTranslation } from "react-i18next";
 
 import { Waiting } from "@/src/components/blank-slate";
 import { Button } from "@/src/components/button";
-import { Label } from "@/src/components/label";
 import { Notice } from "@/src/components/notice";
 import { Screen, ScreenBody } from "@/src/components/screen";
 import { billing } from "@/src/features/pro/billing/billing";
 import { Checkout } from "@/src/features/pro/components/checkout";
+import { PerkList } from "@/src/features/pro/components/perk-list";
 import { PlanList } from "@/src/features/pro/components/plan-list";
 import { RestoreButton } from "@/src/features/pro/components/restore-button";
+import { SmallPrint } from "@/src/features/pro/components/small-print";
+import { Specimens } from "@/src/features/pro/components/specimens";
 import type { PlanId } from "@/src/features/pro/domain/billing";
 import { useIsPro } from "@/src/features/pro/hooks/use-entitlement";
 import { usePlans } from "@/src/features/pro/hooks/use-store";
@@ -31,6 +33,8 @@ export function PaywallScreen() {
   return (
     <Screen title={t("title")} exit="close">
       <ScreenBody>
+        <Specimens />
+        <PerkList />
         {billing.seller === "standIn" && (
           <Notice icon="flask-outline" title={t("standIn")} message={t("standInHint")} />
         )}
@@ -44,9 +48,7 @@ export function PaywallScreen() {
           </Notice>
         )}
         <RestoreButton />
-        <Label size="small" tone="muted">
-          {t(`renewal.${billing.seller}`)}
-        </Label>
+        <SmallPrint />
       </ScreenBody>
       {chosen && <Checkout plan={chosen} />}
     </Screen>

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, Switch, View } from "react-native";
+import { ActivityIndicator, Pressable, Switch, View } from "react-native";
 
 import { Icon, type IconName } from "./icon";
 import { Label, type Tone } from "./label";
@@ -12,12 +12,19 @@ type Props = {
   tone?: Tone;
   /** Shown at the right, in place of the chevron that a pressable row gets. */
   trailing?: ReactNode;
+  busy?: boolean;
   onPress?: () => void;
 };
 
 const LAYOUT = "min-h-12 flex-row items-center gap-3 py-2";
 
-export function Row({ title, detail, icon, tone, trailing, onPress }: Props) {
+export function Row({ title, detail, icon, tone, trailing, busy = false, onPress }: Props) {
+  const { colours } = useTheme();
+  const arrow = busy ? (
+    <ActivityIndicator aria-hidden color={colours.muted} />
+  ) : (
+    <Icon name="chevron-forward" size={16} tone="muted" />
+  );
   const content = (
     <>
       {icon && <Icon name={icon} tone={tone ?? "muted"} />}
@@ -31,12 +38,18 @@ export function Row({ title, detail, icon, tone, trailing, onPress }: Props) {
           </Label>
         )}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={16} tone="muted" />)}
+      {trailing ?? (onPress && arrow)}
     </>
   );
   if (!onPress) return <View className={LAYOUT}>{content}</View>;
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`${LAYOUT} active:opacity-60`}>
+    <Pressable
+      role="button"
+      aria-busy={busy}
+      disabled={busy}
+      onPress={() => onPress()}
+      className={`${LAYOUT} active:opacity-60`}
+    >
       {content}
     </Pressable>
   );

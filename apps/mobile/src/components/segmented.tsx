@@ -10,6 +10,8 @@ type Props<Value> = {
   options: readonly { value: Value; label: string; locked?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Gives the track a colour that shows on a card. */
+  inCard?: boolean;
 };
 
 export function Segmented<Value extends string | number>({
@@ -17,11 +19,16 @@ export function Segmented<Value extends string | number>({
   options,
   value,
   onChange,
+  inCard = false,
 }: Props<Value>) {
   const { t } = useTranslation();
   const isDark = useTheme().scheme === "dark";
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-card bg-card px-1">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row rounded-card px-1 ${inCard ? "bg-raised" : "bg-card"}`}
+    >
       {options.map((option) => {
         const isChosen = option.value === value;
         const tone = !isChosen ? "muted" : isDark ? "accent" : "on-accent";

@@ -10,6 +10,7 @@ import { notificationStrings } from "@/src/features/notifications/strings";
 import { permissionStrings } from "@/src/features/permissions/strings";
 import { privacyStrings } from "@/src/features/privacy/strings";
 import { proStrings } from "@/src/features/pro/strings";
+import { profileStrings } from "@/src/features/profile/strings";
 import { receiptStrings } from "@/src/features/receipts/strings";
 import { summaryStrings } from "@/src/features/summaries/strings";
 import { wallStrings } from "@/src/features/wall/strings";
@@ -20,6 +21,7 @@ import { commonStrings } from "./common";
 /** One namespace for each feature, kept in that feature's strings.ts. */
 const english = {
   common: commonStrings,
+  profile: profileStrings,
   widgets: widgetStrings,
   privacy: privacyStrings,
   pro: proStrings,

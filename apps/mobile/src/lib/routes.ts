@@ -18,6 +18,7 @@ export type StackRoutes = {
   Import: undefined;
   Paywall: undefined;
   Zones: undefined;
+  Licences: undefined;
   Widgets: undefined;
   StreetMaps: undefined;
 };

@@ -6,6 +6,8 @@ export type Notifier = {
   readAccess(): Promise<PromptGrant | "unavailable">;
   requestAccess(): Promise<void>;
   post(notification: WorkoutNotification): Promise<void>;
+  dismissAll(): Promise<void>;
+  dismissAll(): Promise<void>;
   /** Reports each tap once, the one that launched the app included. */
   watchTaps(onTap: (workoutId: string) => void): () => void;
 };

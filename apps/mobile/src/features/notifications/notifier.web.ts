@@ -5,5 +5,7 @@ export const notifier: Notifier = {
   readAccess: async () => "unavailable",
   requestAccess: async () => {},
   post: async () => {},
+  dismissAll: async () => {},
+  dismissAll: async () => {},
   watchTaps: () => () => {},
 };

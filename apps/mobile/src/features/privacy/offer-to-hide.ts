@@ -3,7 +3,7 @@ import { i18n } from "@/src/i18n";
 import { ask } from "@/src/lib/ask";
 
 import { leaveShown, readUndecidedPlaces } from "./data/places";
-import { draftZone, readZones, saveZone } from "./data/zones";
+import { hidePlace } from "./data/zones";
 
 /** Asks once for each frequent place, before it is first shared. False if the user backs out. */
 export async function offerToHide(workoutIds: readonly string[]): Promise<boolean> {
@@ -22,7 +22,6 @@ export async function offerToHide(workoutIds: readonly string[]): Promise<boolea
   });
 
   if (answer === "show") await leaveShown(store, places);
-  if (answer === "hide")
-    for (const place of places) await saveZone(store, draftZone(place, await readZones(store)));
+  if (answer === "hide") for (const place of places) await hidePlace(store, place);
   return answer === "hide" || answer === "show";
 }

@@ -45,7 +45,6 @@ export const proStrings = {
     standIn:
       "On a phone, the store charges your account, and a subscription renews at the same price until you cancel it there.",
   },
-  privacyPolicy: "Privacy policy",
   termsOfUse: "Terms of use",
   status: {
     free: "Free version",

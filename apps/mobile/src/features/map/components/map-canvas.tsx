@@ -48,6 +48,7 @@ export function MapCanvas({ atlas, label, focus, onPress, onLongPress, onMove, .
   const { scheme, colours } = useTheme();
   const { canvas, ...camera } = useMapCamera(scene, focus);
   const { routes = NO_ROUTES, circles, markers, position } = scene;
+  const dot = position ?? scene.stillPosition;
   const { land } = MAP_PALETTES[scheme];
 
   // A route that grows with every fix goes in the overlay, so that the tiles are not painted again.
@@ -63,9 +64,9 @@ export function MapCanvas({ atlas, label, focus, onPress, onLongPress, onMove, .
   const overlay = useCallback(
     (viewport: Viewport) => [
       ...drawColouredRoutes(liveRoutes, viewport, scheme),
-      ...drawPins({ circles, markers, position }, viewport, { ...colours, casing: land }),
+      ...drawPins({ circles, markers, position: dot }, viewport, { ...colours, casing: land }),
     ],
-    [liveRoutes, scheme, circles, markers, position, colours, land],
+    [liveRoutes, scheme, circles, markers, dot, colours, land],
   );
 
   return (

@@ -27,6 +27,8 @@ export type Scene = {
   markers?: readonly Position[];
   /** A live dot, which the map follows until the user moves it. */
   position?: Position | null;
+  /** The same dot, which the map does not follow. */
+  stillPosition?: Position | null;
 };
 
 export type SceneColours = { accent: string; live: string; casing: string };

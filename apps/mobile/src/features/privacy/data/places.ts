@@ -3,6 +3,7 @@ import {
   frequentPlaces,
   isInsideAny,
   type Position,
+  type RouteEnds,
 } from "@route-receipt/workout";
 import { eq } from "drizzle-orm";
 
@@ -14,8 +15,9 @@ import { counted } from "@/src/features/workouts/data/rows";
 import { readZones } from "./zones";
 import { USUAL_RADIUS_M } from "../domain/zone";
 
-export async function readFrequentPlaces({ db }: Store): Promise<FrequentPlace[]> {
-  const ends = await db
+/** Oldest first. */
+export function readRouteEnds({ db }: Store): Promise<RouteEnds[]> {
+  return db
     .select({
       workoutId: routes.workoutId,
       start: { lat: routes.startLat, lon: routes.startLon },
@@ -25,7 +27,6 @@ export async function readFrequentPlaces({ db }: Store): Promise<FrequentPlace[]
     .innerJoin(workouts, eq(workouts.id, routes.workoutId))
     .where(counted)
     .orderBy(workouts.startMs);
-  return frequentPlaces(ends);
 }
 
 /** The frequent places that sharing these workouts would show, and that the user has not decided on. */
@@ -38,7 +39,7 @@ export async function readUndecidedPlaces(
     ...(await readZones(store)),
     ...shown.map((place) => ({ ...place, radiusM: USUAL_RADIUS_M })),
   ];
-  return (await readFrequentPlaces(store)).filter(
+  return frequentPlaces(await readRouteEnds(store)).filter(
     (place) => workoutIds.some((id) => place.workoutIds.has(id)) && !isInsideAny(place, decided),
   );
 }

@@ -32,6 +32,10 @@ export function saveZone(store: Store, draft: PrivacyZone): Promise<void> {
   });
 }
 
+export async function hidePlace(store: Store, place: Position): Promise<void> {
+  await saveZone(store, draftZone(place, await readZones(store)));
+}
+
 export function deleteZone(store: Store, id: string): Promise<void> {
   return store.write(["zones"], async (db) => {
     await db.delete(zones).where(eq(zones.id, id));

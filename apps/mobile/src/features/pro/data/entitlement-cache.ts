@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { type Entitlement, entitlementSchema, FREE_TIER } from "../domain/billing";
 
-const ENTITLEMENT_KEY = "entitlement";
+export const ENTITLEMENT_KEY = "entitlement";
 
 // The store holds the truth and is asked at every launch, so a fault here costs only offline use.
 

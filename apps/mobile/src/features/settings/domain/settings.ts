@@ -4,7 +4,7 @@ import { z } from "zod";
 
 export const APPEARANCES = ["system", "light", "dark"] as const;
 export const THEME_COLOURS = ["classic", "ember", "ocean", "forest", "berry"] as const;
-export const ICON_IDS = ["paper", "night", "greenbar", "glow", "ember"] as const;
+export const ICON_IDS = ["paper", "night", "greenbar", "glow", "stencil"] as const;
 
 export const settingsSchema = z.object({
   units: z.enum(UNITS),

@@ -6,7 +6,7 @@ import {
   streakOn,
   type Workout,
 } from "@route-receipt/workout";
-import { and, between, desc, eq, gte, lt, lte, ne } from "drizzle-orm";
+import { and, between, desc, eq, gte, lt, lte, ne, sql } from "drizzle-orm";
 
 import type { Store } from "@/db/store";
 import { workouts } from "@/db/tables/workouts";
@@ -42,6 +42,12 @@ export async function readLatestWorkout(
   const where = and(counted, before ? lt(workouts.localDate, before) : undefined);
   const orderBy = desc(before ? workouts.localDate : workouts.startMs);
   return (await selectWorkouts(db, { where, orderBy, limit: 1 }))[0] ?? null;
+}
+
+/** The last counted workout that has a route, or failing that the last of all. */
+export async function readLatestRouted({ db }: Store): Promise<Workout | null> {
+  const orderBy = sql`${workouts.hasRoute} desc, ${workouts.startMs} desc`;
+  return (await selectWorkouts(db, { where: counted, orderBy, limit: 1 }))[0] ?? null;
 }
 
 /** All of a date's workouts that the user hid. */

@@ -1,0 +1,2 @@
+/** A browser keeps pictures in memory only, and the reload that follows drops them. */
+export function emptyCaches(): void {}

@@ -1,0 +1,57 @@
+export const profileStrings = {
+  subtitle: "No account. Everything stays on this device.",
+  permissions: "Permissions",
+  look: {
+    title: "Appearance",
+    mode: "Light or dark",
+    modes: { system: "System", light: "Light", dark: "Dark" },
+    colour: "Theme colour",
+    colours: {
+      classic: "Classic",
+      ember: "Ember",
+      ocean: "Ocean",
+      forest: "Forest",
+      berry: "Berry",
+    },
+    colourPreview: "This is a preview. It ends when you leave Profile.",
+    keepColour: "Keep it with Pro",
+    icon: "App icon",
+    icons: {
+      paper: "Paper",
+      night: "Night",
+      greenbar: "Green-bar",
+      glow: "Glow",
+      stencil: "Stencil",
+    },
+    useIcon: "Use this icon",
+    useIconWithPro: "Use it with Pro",
+    iconNotes: {
+      android: "Android may close the app to change its icon.",
+      web: "In a browser, this changes the tab's icon.",
+    },
+  },
+  receipts: {
+    title: "Receipts",
+    units: "Units",
+    unitNames: { km: "Kilometres", mi: "Miles" },
+    weekStart: "Week starts on",
+    sound: "Printer sound",
+    soundHint: "Quiet whenever the phone is on silent.",
+  },
+  data: "Your data",
+  erase: {
+    row: "Erase the app's data",
+    title: "Erase the app's data?",
+    message:
+      "This deletes every workout, privacy zone, setting and street pack in the app, and can't be undone. Back up first to keep workouts that came from files.\n\nYour purchase stays. So do the workouts in your health store, which are imported again while the app has access, with no zones hiding them.",
+    confirm: "Erase everything",
+    busy: "Finish or stop the recording or import first.",
+  },
+  about: "About",
+  licences: {
+    title: "Licences and map credits",
+    maps: "Map data",
+    fonts: "Fonts",
+    libraries: "Libraries",
+  },
+} as const;
