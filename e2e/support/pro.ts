@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
 
 import type { StandInBilling } from "../../apps/mobile/src/features/pro/billing/stand-in";
-import { LIFETIME } from "../../apps/mobile/src/features/pro/domain/billing";
+import type { Entitlement } from "../../apps/mobile/src/features/pro/domain/billing";
+
+const LIFETIME: Entitlement = { isPro: true, plan: "lifetime", expiresAt: null, inTrial: false };
 
 /** For `openApp(page, { storage })`: the user has already bought Pro. */
 export const PRO_STORAGE = { entitlement: JSON.stringify(LIFETIME) };

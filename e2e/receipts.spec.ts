@@ -1,0 +1,163 @@
+import { Resvg } from "@resvg/resvg-js";
+
+import { printReceipt, toSvg } from "@route-receipt/receipt";
+import { leg, MAY_MORNING_MS, settled } from "@route-receipt/workout/testing";
+
+import { alphaAt, exportedBy } from "./support/exports";
+import { seedHealthStore, waitForImport } from "./support/health";
+import { PRO_STORAGE } from "./support/pro";
+import { expect, openApp, test } from "./support/test";
+
+const summaryOf = (type, startMs, seconds) => ({
+  sourceId: type,
+  sourceApp: "Watch",
+  origin: "health",
+  type,
+  startMs,
+  endMs: startMs + seconds * 1000,
+  utcOffsetMinutes: 60,
+});
+const STRENGTH = { summary: summaryOf("strength", MAY_MORNING_MS + 36e6, 2700) };
+const RUN = { summary: summaryOf("run", MAY_MORNING_MS, 625), segments: [leg({ metres: 2500 })] };
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const paper = (page) => page.getByRole("img", { name: /ROUTE RECEIPT|LEGS/i });
+
+async function openDay(page, launch = {}) {
+  await seedHealthStore(page, { workouts: [RUN, STRENGTH] });
+  await openApp(page, { path: "/day/2026-05-03", ...launch });
+  await waitForImport(page);
+}
+
+async function openReceipt(page, type, launch = {}) {
+  await openDay(page, launch);
+  await page.getByRole("button", { name: new RegExp(`^${type}`) }).click();
+  await expect(paper(page)).toBeVisible();
+}
+
+/** The share of pixels that clearly differ from an independent rendering of the strength receipt. */
+function differenceFrom(png, freeMark) {
+  const subject = {
+    kind: "workout",
+    workout: settled(STRENGTH.summary).workout,
+    outline: null,
+    splits: [],
+    feats: { streakDays: 1, isLongest: false },
+  };
+  const drawing = printReceipt(subject, {
+    templateId: "standard",
+    materialId: "plain",
+    units: "km",
+    weekStart: 1,
+    showSplits: true,
+    freeMark,
+  });
+  const { pixels } = new Resvg(toSvg(drawing), {
+    fitTo: { mode: "width", value: png.width },
+    font: { loadSystemFonts: false },
+  }).render();
+  let differing = 0;
+  for (let i = 0; i < Math.max(pixels.length, png.data.length); i += 4) {
+    const isOpaque = pixels[i + 3] !== 0 && (pixels[i + 3] === 255 || png.data[i + 3] === 255);
+    if (isOpaque && !(Math.abs(pixels[i] - png.data[i]) < 110)) differing++;
+  }
+  return differing / (png.width * png.height);
+}
+
+test("Acceptance check 6: Free export", async ({ page }) => {
+  await openReceipt(page, "Strength");
+  const { name, png } = await exportedBy(button(page, "Share"));
+
+  expect(name).toBe("receipt-strength-2026-05-03.png");
+  expect(differenceFrom(png, true)).toBeLessThan(differenceFrom(png, false) / 5);
+  expect([
+    alphaAt(png, 0, 0),
+    alphaAt(png, png.width - 1, png.height - 1),
+    alphaAt(png, png.width >> 1, png.height >> 1),
+  ]).toEqual([0, 0, 255]);
+
+  await button(page, "More").click();
+  await button(page, "See it as it will be shared").click();
+  await expect(paper(page)).toHaveAccessibleName(/free version/i);
+});
+
+test("a Pro user's export has no mark", async ({ page }) => {
+  await openReceipt(page, "Strength", { storage: PRO_STORAGE });
+  const { png } = await exportedBy(button(page, "Share"));
+  expect(differenceFrom(png, false)).toBeLessThan(differenceFrom(png, true) / 5);
+});
+
+test("Acceptance check 8: Route-less workout", async ({ page }) => {
+  await openReceipt(page, "Run");
+  await expect(paper(page)).toHaveAccessibleName(/drawing of the route.*pace/i);
+  await button(page, "Back").click();
+
+  await page.getByRole("button", { name: /^Strength/ }).click();
+  await expect(paper(page)).toHaveAccessibleName(/STRENGTH[\s\S]*45:00/i);
+  await expect(paper(page)).not.toHaveAccessibleName(/pace|\/km|drawing of the route/i);
+});
+
+test("a pocket printer gets 384 dots of pure black and white", async ({ page }) => {
+  await openReceipt(page, "Run");
+  await button(page, "More").click();
+  const { png } = await exportedBy(page.getByRole("button", { name: /384 dots/ }));
+  expect(png.width).toBe(384);
+  expect(new Set(png.data)).toEqual(new Set([0, 255]));
+});
+
+test("a Pro template previews freely, is remembered, and asks for Pro at Share", async ({
+  page,
+}) => {
+  await openReceipt(page, "Run");
+  await button(page, "Template").click();
+  await page.getByRole("radio", { name: "Grocery bill, Pro" }).click();
+  await expect(paper(page)).toHaveAccessibleName(/Legs & Co/);
+
+  await page.reload();
+  await expect(paper(page)).toHaveAccessibleName(/Legs & Co/);
+  await button(page, "Share").click();
+  await expect(button(page, "Purchase")).toBeVisible();
+});
+
+test("a swipe from the left edge closes a receipt", async ({ page }) => {
+  await openReceipt(page, "Run");
+  await page.mouse.move(8, 400);
+  await page.mouse.down();
+  await page.mouse.move(220, 404, { steps: 8 });
+  await page.mouse.up();
+  await expect(paper(page)).toBeHidden();
+  await expect(page.getByRole("button", { name: /Day summary/ })).toBeVisible();
+});
+
+test("the printer runs to its end by itself, and not at all with Reduce Motion", async ({
+  page,
+}) => {
+  await openReceipt(page, "Run");
+  const printing = `${page.url()}?print=true`;
+  await page.goto(printing);
+  await expect(button(page, "Printing")).toBeVisible();
+  await expect(button(page, "Share")).toBeVisible();
+  expect(page.url()).not.toContain("print=");
+
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await page.goto(printing);
+  await expect(button(page, "Share")).toBeVisible();
+  expect(page.url()).toContain("print=");
+});
+
+test("a workout can change type, and be hidden and shown again", async ({ page }) => {
+  await openReceipt(page, "Run");
+  await button(page, "Edit workout").click();
+  await page.getByRole("checkbox", { name: "Ride" }).click();
+  await expect(paper(page)).toHaveAccessibleName(/14\.4 KM\/H/i);
+  await page.getByRole("switch", { name: "Hide this workout" }).click();
+  await button(page, "Close").click();
+  await button(page, "Back").click();
+  await expect(page.getByRole("button", { name: /Day summary/ })).toContainText("1 workout");
+
+  await page.getByRole("button", { name: /Hidden: Ride/ }).click();
+  await button(page, "Show it again").click();
+  await button(page, "Back").click();
+  await page.getByRole("button", { name: /Day summary.*2 workouts/ }).click();
+  await expect(paper(page)).toHaveAccessibleName(/2\.50/);
+});
