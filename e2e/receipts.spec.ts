@@ -1,9 +1,7 @@
-import { Resvg } from "@resvg/resvg-js";
-
-import { printReceipt, toSvg } from "@route-receipt/receipt";
+import { printReceipt } from "@route-receipt/receipt";
 import { leg, MAY_MORNING_MS, settled } from "@route-receipt/workout/testing";
 
-import { alphaAt, exportedBy } from "./support/exports";
+import { alphaAt, exportedBy, shareUnlike } from "./support/exports";
 import { seedHealthStore, waitForImport } from "./support/health";
 import { PRO_STORAGE } from "./support/pro";
 import { expect, openApp, test } from "./support/test";
@@ -35,7 +33,7 @@ async function openReceipt(page, type, launch = {}) {
   await expect(paper(page)).toBeVisible();
 }
 
-/** The share of pixels that clearly differ from an independent rendering of the strength receipt. */
+/** How far an export is from the strength receipt. */
 function differenceFrom(png, freeMark) {
   const subject = {
     kind: "workout",
@@ -52,16 +50,7 @@ function differenceFrom(png, freeMark) {
     showSplits: true,
     freeMark,
   });
-  const { pixels } = new Resvg(toSvg(drawing), {
-    fitTo: { mode: "width", value: png.width },
-    font: { loadSystemFonts: false },
-  }).render();
-  let differing = 0;
-  for (let i = 0; i < Math.max(pixels.length, png.data.length); i += 4) {
-    const isOpaque = pixels[i + 3] !== 0 && (pixels[i + 3] === 255 || png.data[i + 3] === 255);
-    if (isOpaque && !(Math.abs(pixels[i] - png.data[i]) < 110)) differing++;
-  }
-  return differing / (png.width * png.height);
+  return shareUnlike(png, drawing);
 }
 
 test("Acceptance check 6: Free export", async ({ page }) => {

@@ -4,7 +4,7 @@ const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
  * Choosing another icon on Android switches the main activity off and an alias on. Each alias gets
  * the main activity's intent filters, or links from widgets and notifications would then lead nowhere.
  *
- * List it first: plugins change the manifest in the reverse of their order, and this must come last.
+ * List it above the plugins that add aliases or filters: they run in the reverse of their order.
  */
 module.exports = (config) =>
   withAndroidManifest(config, (mod) => {

@@ -70,7 +70,7 @@ export function SwitchRow({ on, onChange, ...row }: SwitchRowProps) {
           aria-label={row.title}
           value={on}
           onValueChange={onChange}
-          trackColor={{ true: colours.live }}
+          trackColor={{ true: colours.live, false: colours.muted }}
         />
       }
     />

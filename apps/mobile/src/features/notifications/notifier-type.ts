@@ -7,7 +7,6 @@ export type Notifier = {
   requestAccess(): Promise<void>;
   post(notification: WorkoutNotification): Promise<void>;
   dismissAll(): Promise<void>;
-  dismissAll(): Promise<void>;
   /** Reports each tap once, the one that launched the app included. */
   watchTaps(onTap: (workoutId: string) => void): () => void;
 };

@@ -47,8 +47,6 @@ export const notifier: Notifier = {
 
   dismissAll: Notifications.dismissAllNotificationsAsync,
 
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
-
   watchTaps(onTap) {
     function take(response: Notifications.NotificationResponse | null): void {
       const workoutId = response?.notification.request.content.data?.workoutId;

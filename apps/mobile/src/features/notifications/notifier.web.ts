@@ -6,6 +6,5 @@ export const notifier: Notifier = {
   requestAccess: async () => {},
   post: async () => {},
   dismissAll: async () => {},
-  dismissAll: async () => {},
   watchTaps: () => () => {},
 };

@@ -4,10 +4,10 @@ export const privacyStrings = {
   count_one: "{{count}} zone",
   count_other: "{{count}} zones",
   map: "Map of your routes and privacy zones",
-  howTo: "Press and hold the map to add a zone.",
+  howTo: "Hold the map to add one.",
   about:
     "Shared routes are cut around each zone, which makes the place harder to find. The cut is wider than the circle and off its centre, so that its edge doesn't point to you.",
-  add: "Add a zone at the middle of the map",
+  add: "Add zone",
   addHere: "Add a zone where I am",
   numberedZone: "Zone {{number}}",
   metres: "{{metres}} m",

@@ -35,8 +35,7 @@ export const proStrings = {
     nothingToRestore: "This store account has no Pro plan to restore.",
   },
   standIn: "Nothing is charged here",
-  standInHint:
-    "A browser has no app store. These are example prices, and Purchase unlocks Pro in this browser only.",
+  standInHint: "The prices are examples, and Purchase unlocks Pro in this browser only.",
   renewal: {
     apple:
       "Your Apple Account is charged when you confirm, or when a trial ends. A subscription renews at the same price unless you cancel at least 24 hours before its period ends. Manage or cancel it in Settings, under your name, then Subscriptions.",

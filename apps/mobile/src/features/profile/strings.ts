@@ -1,5 +1,5 @@
 export const profileStrings = {
-  subtitle: "No account. Everything stays on this device.",
+  subtitle: "No account. Your workouts stay on this device.",
   permissions: "Permissions",
   look: {
     title: "Appearance",

@@ -4,7 +4,7 @@ import { store } from "@/db";
 import { readSharingVeil } from "@/src/features/privacy/data/veil";
 import { offerToHide } from "@/src/features/privacy/offer-to-hide";
 import { checkIsPro, ensureAccess } from "@/src/features/pro/access";
-import type { Perk } from "@/src/features/pro/domain/tiers";
+import { isFree, type Perk } from "@/src/features/pro/domain/tiers";
 
 import { handOver } from "./hand-over";
 
@@ -25,5 +25,6 @@ export async function share({ perks, workoutIds, fileName, render }: ShareOrder)
   if (!(await ensureAccess(perks)) || !(await offerToHide(workoutIds))) return;
   // Read only now: the paywall and the offer may each have changed the terms.
   const terms = { veil: await readSharingVeil(store), freeMark: !(await checkIsPro()) };
+  if (terms.freeMark && !perks.every(isFree)) return;
   await handOver(fileName, [await render(terms)]);
 }

@@ -11,7 +11,7 @@ import { View } from "react-native";
 
 import { Button } from "@/src/components/button";
 import { Field } from "@/src/components/field";
-import { IconButton } from "@/src/components/icon-button";
+import { Pill } from "@/src/components/pill";
 import { Screen } from "@/src/components/screen";
 import { RouteMap } from "@/src/features/map/components/route-map";
 
@@ -61,9 +61,7 @@ export function ZoneWorkbench({ zones, surroundings }: Props) {
       title={zone ? t(draft.isNew ? "editor.new" : "editor.existing") : t("title")}
       subtitle={t(zone ? "editor.move" : "howTo")}
       exit={zone ? "close" : "back"}
-      actions={
-        !zone && middle && <IconButton label={t("add")} icon="add" onPress={() => addAt(middle)} />
-      }
+      actions={!zone && middle && <Pill label={t("add")} onPress={() => addAt(middle)} />}
     >
       {zone && (
         // Above the map, where the keyboard cannot cover it.

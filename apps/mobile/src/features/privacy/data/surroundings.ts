@@ -20,18 +20,22 @@ export type Surroundings = {
 
 const NEWEST_ROUTES = 200;
 const BUSIEST_PLACES = 50;
+const ROUTES_AT_EACH_PLACE = 5;
 
 export async function readSurroundings(store: Store, veil: Veil): Promise<Surroundings> {
   const ends = await readRouteEnds(store);
   const newest = ends.slice(-NEWEST_ROUTES);
-  const ids = newest.map(({ workoutId }) => workoutId);
+  const frequent = frequentPlaces(ends).slice(0, BUSIEST_PLACES);
+  const ids = [
+    ...newest.map(({ workoutId }) => workoutId),
+    ...frequent.flatMap(({ workoutIds }) => [...workoutIds].slice(-ROUTES_AT_EACH_PLACE)),
+  ];
   const outlines = await readOutlines(store, ids, veil);
   const routes = (await readWorkoutsById(store, ids)).flatMap(({ id, type }) => {
     const outline = outlines.get(id);
     return outline ? [{ outline, type }] : [];
   });
 
-  const frequent = frequentPlaces(ends).slice(0, BUSIEST_PLACES);
   const places = await Promise.all(
     frequent.map(async ({ lat, lon, workoutIds }) => {
       const [firstId] = workoutIds;

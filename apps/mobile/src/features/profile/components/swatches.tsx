@@ -14,7 +14,7 @@ type Props<Value> = {
 export function Swatches<Value extends string>({ label, options, value, onChange }: Props<Value>) {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={label} className="max-w-[360px] flex-row gap-1">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
       {options.map((option) => (
         <Pressable
           key={option.value}
@@ -22,7 +22,7 @@ export function Swatches<Value extends string>({ label, options, value, onChange
           aria-checked={option.value === value}
           aria-label={option.locked ? t("proLabel", { label: option.label }) : option.label}
           onPress={() => onChange(option.value)}
-          className={`aspect-square flex-1 rounded-2xl border-2 p-[3px] active:opacity-70 ${option.value === value ? "border-accent" : "border-card"}`}
+          className={`h-12 w-12 rounded-2xl border-2 p-[3px] active:opacity-70 ${option.value === value ? "border-accent" : "border-card"}`}
         >
           <View className="flex-1 overflow-hidden rounded-xl">{option.picture}</View>
           {option.locked && (
