@@ -5,7 +5,7 @@ import type { Font } from "../type/font";
 import { FONTS } from "../type/fonts";
 
 const GUTTER = 12;
-const SHORTEST_BAR = 60;
+const SHORTEST_BAR = 74;
 
 export function widestOf(
   entries: readonly Entry[],
@@ -24,16 +24,21 @@ export function nameOf({ label, mark }: Entry, { labelHead }: Itemisation): stri
   return (mark === "partial" ? `${label} ${labelHead}` : `${labelHead} ${label}`).trim();
 }
 
+/** The amount with its unit. Where there is none, as on a rest day, the note takes its place. */
+export function amountOf({ share, amount, note }: Entry, { amountUnit }: Itemisation): string {
+  return share > 0 ? `${amount} ${amountUnit}`.trim() : note;
+}
+
 export function sayEntry(roll: Roll, entry: Entry, items: Itemisation, facts: Facts): void {
-  const amount = entry.share > 0 ? `${entry.amount} ${items.amountUnit}`.trim() : "";
-  roll.say(nameOf(entry, items), amount, entry.note, markWordOf(entry, items, facts));
+  const note = entry.share > 0 ? entry.note : "";
+  roll.say(nameOf(entry, items), amountOf(entry, items), note, markWordOf(entry, items, facts));
 }
 
 /**
  * Bar lengths from 0 to 1. Splits differ by a few per cent, so theirs run from the slowest to the
  * fastest. Quantities start at zero.
  */
-export function barLengths({ entries }: Itemisation, { kind }: Facts): number[] {
+function barLengths({ entries }: Itemisation, { kind }: Facts): number[] {
   const shares = entries.map(({ share }) => share);
   if (kind === "period") return shares;
   const spread = Math.max(0.08, 1 - Math.min(...shares));
@@ -41,7 +46,7 @@ export function barLengths({ entries }: Itemisation, { kind }: Facts): number[] 
 }
 
 /** Solid for the best, a light dither for the partial one, and a darker one for the rest. */
-export function bar(roll: Roll, box: Box, { mark }: Entry): void {
+function bar(roll: Roll, box: Box, { mark }: Entry): void {
   if (mark === "best") roll.fill(rectPath(box.x, box.y, box.width, box.height), "heavy");
   else roll.shade(box, mark === "partial" ? "light" : "mid");
 }
@@ -61,7 +66,9 @@ export function entryBars(roll: Roll, items: Itemisation, facts: Facts): void {
   const barX = roll.left + widestOf(entries, "label", FONTS.body) + GUTTER;
   const amountX = roll.right - widestOf(entries, "amount", FONTS.body) - GUTTER;
   const noteWidth = widestOf(entries, "note", FONTS.label);
-  const showsNotes = noteWidth > 0 && amountX - noteWidth >= barX;
+  // Where both cannot fit, a split keeps its bar and a period's line keeps its note.
+  const spare = amountX - noteWidth - barX - (facts.kind === "workout" ? SHORTEST_BAR + GUTTER : 0);
+  const showsNotes = noteWidth > 0 && spare >= 0;
   const room = amountX - barX - (showsNotes ? noteWidth + GUTTER : 0);
   const lengths = barLengths(items, facts);
 
@@ -115,7 +122,7 @@ export function entryColumns(roll: Roll, items: Itemisation, facts: Facts, heigh
   for (const entry of entries) {
     if (!entry.mark) continue;
     const name = `${markWordOf(entry, items, facts)}: ${nameOf(entry, items)}`;
-    roll.pair(name, `${entry.amount} ${items.amountUnit}`.trim(), {
+    roll.pair(name, amountOf(entry, items), {
       font: FONTS.label,
       leader: true,
     });

@@ -20,17 +20,14 @@ export function barcode(
   const left = roll.middle - ((modules * module) >> 1);
   const y = roll.take(BAR_HEIGHT + 28).y + 20;
 
-  let bars = "";
+  // The bars wind anticlockwise, which makes them holes in a plate.
+  const quiet = (QUIET_MODULES + 4) * module;
+  let d = isInkLight
+    ? rectPath(left - quiet, y - 6, modules * module + 2 * quiet, BAR_HEIGHT + 12)
+    : "";
   for (let i = 0, x = left; i < widths.length; x += widths[i++] * module)
-    if (i % 2 === 0) bars += rectPath(x, y, widths[i] * module, BAR_HEIGHT);
-  if (isInkLight) {
-    const quiet = (QUIET_MODULES + 4) * module;
-    roll.fill(
-      rectPath(left - quiet, y - 6, modules * module + 2 * quiet, BAR_HEIGHT + 12),
-      "heavy",
-    );
-  }
-  roll.fill(bars, isInkLight ? "cleared" : "type");
+    if (i % 2 === 0) d += rectPath(x, y + BAR_HEIGHT, widths[i] * module, -BAR_HEIGHT);
+  roll.fill(d, "barcode");
   roll.setWrapped(value.replace(/(.{4})\B/g, "$1 "), FONTS.body, "centre");
   roll.say(filledIn(words.barcode, { value }));
 }

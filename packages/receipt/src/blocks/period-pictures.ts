@@ -22,6 +22,7 @@ import { FONTS } from "../type/fonts";
 import { filledIn } from "../wording";
 
 const MOST_THUMBNAILS = 12;
+const MOST_PIPS = 3;
 
 /** A workout's route, or its type's sign where it has none to show. */
 function thumbnail(roll: Roll, workout: Workout, { outlines }: PeriodFacts, box: Box): void {
@@ -29,7 +30,7 @@ function thumbnail(roll: Roll, workout: Workout, { outlines }: PeriodFacts, box:
   const side = Math.min(box.width, box.height);
   if (outline) routeLine(roll, outline, box, side > 110 ? 4 : 2);
   else {
-    const size = Math.min(88, Math.max(30, side * 0.6));
+    const size = Math.min(88, Math.max(30, side * 0.7));
     pictogram(roll, workout.type, box.x + box.width / 2, box.y + box.height / 2, size);
   }
 }
@@ -50,7 +51,8 @@ function contactSheet(
   const fitsFour = roll.width >= 420 && shown.length > 6 && shown.length !== 9;
   const across = shown.length === 4 ? 2 : Math.min(shown.length, fitsFour ? 4 : 3);
   const width = Math.floor(roll.width / across);
-  const height = Math.min(width, across === 1 ? 280 : 190);
+  const hasRoutes = shown.some(({ id }) => facts.outlines.has(id));
+  const height = Math.min(width, !hasRoutes ? 130 : across === 1 ? 280 : 190);
   for (let first = 0; first < shown.length; first += across) {
     const row = shown.slice(first, first + across);
     const { y } = roll.take(height + 42);
@@ -97,8 +99,8 @@ function calendar(roll: Roll, facts: PeriodFacts): void {
         facts,
         insetBox({ x, y: y + 20, width, height: width }, 6),
       );
-      if (workouts.length > 1)
-        roll.write(`+${workouts.length - 1}`, x + width - 8, y + 9, FONTS.label, "right");
+      for (let pip = 0; pip < Math.min(workouts.length, MOST_PIPS); pip++)
+        roll.fill(discPath(x + 27 + 8 * pip, y + 16, 3));
     }
   }
   roll.say(words.pictures.calendar);

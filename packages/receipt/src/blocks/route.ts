@@ -10,6 +10,8 @@ import type { ReceiptWording } from "../wording";
 export const ROUTE_MARGIN = 14;
 const SHORTEST_ROUTE_BOX = 90;
 const MARKS_APART = 22;
+const MARK_INTERVALS = [1, 5, 10, 50];
+const MOST_MARKS = 22;
 
 export function insetBox({ x, y, width, height }: Box, margin: number): Box {
   return { x: x + margin, y: y + margin, width: width - 2 * margin, height: height - 2 * margin };
@@ -39,10 +41,10 @@ function finishMark(roll: Roll, x: number, y: number): void {
   roll.fill(frame + rectPath(x - 6, y - 6, 6, 6) + rectPath(x, y, 6, 6), "overprint");
 }
 
-export type Ends = "hidden" | "together" | "apart";
+type Ends = "hidden" | "together" | "apart";
 
 /** Marks start and finish, unless a privacy zone cut the route. A loop gets one mark for both. */
-export function endMarks(roll: Roll, outline: Outline, { segments }: FittedRoute): Ends {
+function endMarks(roll: Roll, outline: Outline, { segments }: FittedRoute): Ends {
   if (outline.masked) return "hidden";
   const [startX, startY] = segments[0].slice(0, 2).map(Math.round);
   const [finishX, finishY] = segments[segments.length - 1].slice(-2).map(Math.round);
@@ -51,6 +53,36 @@ export function endMarks(roll: Roll, outline: Outline, { segments }: FittedRoute
     return "together";
   finishMark(roll, finishX, finishY);
   return "apart";
+}
+
+/** A stop at every kilometre or mile, or at every fifth or tenth of a long route. */
+export function distanceMarks(roll: Roll, { segments }: FittedRoute, distance: number): void {
+  const every = MARK_INTERVALS.find((interval) => distance / interval <= MOST_MARKS);
+  const edges = segments.flatMap((points) =>
+    Array.from({ length: points.length / 2 - 1 }, (_, index) => {
+      const [x, y, toX, toY] = points.slice(2 * index, 2 * index + 4);
+      return { x, y, dx: toX - x, dy: toY - y, length: Math.hypot(toX - x, toY - y) };
+    }),
+  );
+  const total = edges.reduce((sum, { length }) => sum + length, 0);
+  if (!every || total === 0) return;
+
+  const pitch = (total * every) / distance;
+  const marked = [segments[0].slice(0, 2), segments[segments.length - 1].slice(-2)];
+  let ahead = pitch;
+  for (const { x, y, dx, dy, length } of edges) {
+    for (; ahead < length; ahead += pitch) {
+      const [markX, markY] = [x + (dx * ahead) / length, y + (dy * ahead) / length].map(Math.round);
+      if (
+        marked.some(([otherX, otherY]) => Math.hypot(otherX - markX, otherY - markY) < MARKS_APART)
+      )
+        continue;
+      marked.push([markX, markY]);
+      roll.fill(discPath(markX, markY, 7), "heavy");
+      roll.fill(discPath(markX, markY, 3), "cleared");
+    }
+    ahead -= length;
+  }
 }
 
 export function routeKey(roll: Roll, ends: Ends, { pictures }: ReceiptWording): void {

@@ -46,10 +46,12 @@ type SharedFacts = Locale & {
   id: string;
   serial: string;
   title: string;
-  /** The type, or the types that a summary covers. */
+  /** A workout's type, or a period's kind. */
   category: string;
   emblem: WorkoutType;
   date: string;
+  /** What goes with the date: a workout's hours, or the types that a period covers. */
+  detail: string;
   /** Clock times for a workout, and dates for a period. */
   from: string;
   until: string;

@@ -46,7 +46,7 @@ export function periodFacts(subject: PeriodSubject, locale: Locale): PeriodFacts
     .filter((it) => isCounted(it) && types.includes(it.type) && isWithin(period, it.localDate))
     .sort((a, b) => a.startMs - b.startMs);
   const byDate = groupBy(workouts, ({ localDate }) => localDate);
-  const byType = totalsByType(workouts).sort((a, b) => b.activeSeconds - a.activeSeconds);
+  const byType = totalsByType(workouts).sort((a, b) => b.count - a.count);
   // A pace over several types would mean nothing.
   const figures = statsOf(
     totalsOf(workouts),
@@ -69,7 +69,8 @@ export function periodFacts(subject: PeriodSubject, locale: Locale): PeriodFacts
     id,
     serial: serialOf(id, words),
     title: words.titles[period.kind],
-    category:
+    category: words.kinds[period.kind],
+    detail:
       types.length === WORKOUT_TYPES.length
         ? words.period.allTypes
         : filledIn(words.period.only, { types: typeNames }),

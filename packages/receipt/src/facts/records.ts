@@ -39,7 +39,7 @@ export function recordsOf({ workouts, byDate, words, units }: PeriodFacts): Peri
     return top ? [{ label, value: print(top.score), date: dayOf(top.item.localDate) }] : [];
   };
 
-  const { farthest, longest, highest, longestStreak, streakDays } = words.period;
+  const { farthest, longest, highest, longestStreak, streakDays, endedOn } = words.period;
   const records = [
     ...record(
       farthest,
@@ -59,7 +59,11 @@ export function recordsOf({ workouts, byDate, words, units }: PeriodFacts): Peri
   );
   if (streak && streak.score > 1) {
     const value = filledIn(streakDays, { days: streak.score });
-    records.push({ label: longestStreak, value, date: dayOf(streak.item) });
+    records.push({
+      label: longestStreak,
+      value,
+      date: filledIn(endedOn, { date: dayOf(streak.item) }),
+    });
   }
   return records;
 }

@@ -1,5 +1,6 @@
 import {
   distanceFigure,
+  METRES_PER_UNIT,
   printClock,
   type Split,
   tempoOf,
@@ -29,7 +30,8 @@ function stretchesOf(splits: readonly Split[], { units }: Locale): Stretch[] {
     const group = whole.slice(first, first + size);
     stretches.push({
       label: group.length === 1 ? `${first + 1}` : `${first + 1}-${first + group.length}`,
-      distanceM: group.reduce((sum, { distanceM }) => sum + distanceM, 0),
+      // The last may be a few metres out, which must not make it beat a quicker printed time.
+      distanceM: group.length * METRES_PER_UNIT[units],
       seconds: group.reduce((sum, { seconds }) => sum + seconds, 0),
       partial: false,
     });

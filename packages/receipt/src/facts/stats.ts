@@ -18,10 +18,6 @@ export function printStat({ value, unit }: Figure): string {
   return unit ? `${value} ${unit}` : value;
 }
 
-export function printHours({ from, until }: Pick<Facts, "from" | "until">): string {
-  return `${from}-${until}`;
-}
-
 export function timeStat(seconds: number, { words }: Locale): Stat {
   return { label: words.figures.time, value: printClock(seconds), unit: "" };
 }

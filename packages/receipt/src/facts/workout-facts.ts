@@ -1,4 +1,11 @@
-import { barcodeValueOf, printDate, wallClock, type Workout } from "@route-receipt/workout";
+import {
+  barcodeValueOf,
+  daysBetween,
+  localDateAt,
+  printDate,
+  wallClock,
+  type Workout,
+} from "@route-receipt/workout";
 
 import type { Locale, WorkoutFacts } from "./facts";
 import { isNegativeSplit, splitItems } from "./split-items";
@@ -32,10 +39,23 @@ export function workoutFacts(
 ): WorkoutFacts {
   const { words } = locale;
   const type = words.types[workout.type];
+  const from = clockAt(workout.startMs, workout, words);
+  const nights = daysBetween(
+    workout.localDate,
+    localDateAt(workout.endMs, workout.utcOffsetMinutes),
+  );
+  const until = clockAt(workout.endMs, workout, words) + (nights > 0 ? `+${nights}` : "");
+  const figures = statsOf({ ...workout, distanceM: workout.distanceM ?? 0 }, workout, locale);
+  // With no distance there is little to list, so the receipt doubles as a time card.
+  if (figures.distanceM === null)
+    figures.stats.unshift(
+      { label: words.figures.clockedIn, value: from, unit: "" },
+      { label: words.figures.clockedOut, value: until, unit: "" },
+    );
   const isOnEarth = outline !== null && !workout.virtual;
   return {
     ...locale,
-    ...statsOf({ ...workout, distanceM: workout.distanceM ?? 0 }, workout, locale),
+    ...figures,
     kind: "workout",
     id: workout.id,
     serial: serialOf(workout.id, words),
@@ -43,8 +63,9 @@ export function workoutFacts(
     category: type,
     emblem: workout.type,
     date: printDate(workout.localDate, words.dates.full),
-    from: clockAt(workout.startMs, workout, words),
-    until: clockAt(workout.endMs, workout, words),
+    detail: `${from}-${until}`,
+    from,
+    until,
     place: cityOf(workout) ?? (isOnEarth ? words.unknownPlace : null),
     outline,
     items: showSplits && splits.length > 0 ? splitItems(splits, workout.type, locale) : null,

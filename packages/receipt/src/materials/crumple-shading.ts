@@ -42,14 +42,16 @@ function shadeOf([a, b, c]: Facet): number {
 /** The part of a facet that is darker than `level`, or with a negative sign, lighter. */
 function partPast({ facet, shades }: Shaded, level: number, sign: 1 | -1): Polygon {
   const polygon: Polygon = [];
-  const isInside = (corner: number): boolean => sign * (shades[corner] - level) > 0;
   for (let corner = 0; corner < 3; corner++) {
     const next = (corner + 1) % 3;
+    const here = sign * (shades[corner] - level);
+    const there = sign * (shades[next] - level);
+    if (here <= 0 && there <= 0) continue;
     const from = facet[corner];
-    const to = facet[next];
-    if (isInside(corner)) polygon.push(packCorner(from.x, from.y));
-    if (isInside(corner) !== isInside(next)) {
-      const share = (level - shades[corner]) / (shades[next] - shades[corner]);
+    if (here > 0) polygon.push(packCorner(from.x, from.y));
+    if (here <= 0 || there <= 0) {
+      const to = facet[next];
+      const share = here / (here - there);
       polygon.push(packCorner(from.x + (to.x - from.x) * share, from.y + (to.y - from.y) * share));
     }
   }
@@ -85,7 +87,8 @@ export function crumple(seed: string): Crumple {
   // Facets that meet at a similar tilt melt into one curve, and the others keep a crease between them.
   const around = groupBy(corners, ({ at }) => at);
   const softened = (at: Vertex, shade: number): number => {
-    let [sum, weights] = [0, 0];
+    let sum = 0;
+    let weights = 0;
     for (const other of around.get(at) ?? []) {
       const weight = Math.exp(-(((other.shade - shade) / 0.22) ** 2));
       sum += other.shade * weight;

@@ -1,5 +1,5 @@
 import { crumple, CRUMPLE_HEIGHT } from "./crumple-shading";
-import { thermalInk } from "./ink";
+import { restruckBarcode, thermalInk } from "./ink";
 import {
   between,
   INK_COLOUR,
@@ -75,6 +75,7 @@ export const crumpled: Material = {
       ...thermalInk(sheet.impression, INK_COLOUR, PAPER),
       ...unevenHeat(sheet, PAPER),
       { def, paint: node("g", {}, lengthsOf(sheet)) },
+      ...restruckBarcode(sheet.impression, INK_COLOUR),
       grain(sheet, "#4A4436", 0.05),
     ]);
   },

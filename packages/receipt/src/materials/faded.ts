@@ -1,37 +1,51 @@
 import type { Random } from "@route-receipt/workout";
 
-import { thermalInk } from "./ink";
+import { restruckBarcode, thermalInk } from "./ink";
 import { type DrawingNode, node } from "../drawing";
 import { between, type Material, PAPER_WIDTH, type Sheet, tenths } from "./material";
 import { grain, stock, tornSheet, unevenHeat } from "./stock";
-import { flecks, headWear, lighting, spot, type Stop, TILES, wash } from "./textures";
+import { flecks, headWear, lighting, spot, TILES, wash } from "./textures";
 
-const PAPER = "#F6EDCB";
+const PAPER = "#F5ECD0";
 const INK = "#43323A";
 const TAN = "#B9832B";
-/** The foot of the sheet keeps its ink, so that the barcode still scans. */
-const SPARED_FOOT = 260;
-const BAND_PITCH = 250;
-const MOST_BANDS = 8;
+/** No band crosses the foot of the sheet, where the barcode and the free mark are. */
+const SPARED_FOOT = 300;
+const BAND_PITCH = 330;
+const BAND_DEPTH = 10;
+const RAG_PITCH = 18;
 const CUP_RADIUS = 170;
 
-/** Bands where the print has all but gone, each with one abrupt side and one that trails off. */
-function lostBands({ height, random }: Sheet): Stop[] {
-  const count = Math.min(MOST_BANDS, Math.ceil((height - SPARED_FOOT) / BAND_PITCH));
-  const pitch = (height - SPARED_FOOT) / count / height;
-  return Array.from({ length: count }, (_, band): Stop[] => {
-    const at = (share: number): number => (band + share) * pitch;
-    const peak = between(random, 0.3, 0.7);
-    const loss = between(random, 0.45, 0.68);
-    const [before, after] = random() < 0.5 ? [0.05, 0.3] : [0.3, 0.05];
-    return [
-      [at(peak - before), 0.04],
-      [at(peak - before / 2), loss * 0.75],
-      [at(peak), loss],
-      [at(peak + after / 2), loss * 0.75],
-      [at(peak + after), 0.04],
+/** Bands where the print has all but gone. Each is a stack of ragged strips, thinner as it deepens. */
+function lostBands({ height, random }: Sheet): DrawingNode[] {
+  const count = Math.ceil((height - SPARED_FOOT) / BAND_PITCH);
+  const bands = Array.from({ length: count }, (_, band) => {
+    const middle = ((band + between(random, 0.25, 0.75)) * (height - SPARED_FOOT)) / count;
+    const [slope, reach, phase] = [
+      between(random, -0.07, 0.07),
+      between(random, 35, 105),
+      random() * 7,
     ];
-  }).flat();
+    const edge = (side: number, depth: number): string[] =>
+      Array.from({ length: PAPER_WIDTH / RAG_PITCH + 1 }, (_, step) => {
+        const x = step * RAG_PITCH;
+        const swell =
+          0.8 + 0.4 * Math.sin(x / 150 + phase) + 0.1 * Math.sin(x / 31 + side * phase + depth);
+        const thickness = Math.max(
+          0,
+          reach * (swell - depth / BAND_DEPTH) + between(random, -5, 5),
+        );
+        return `${x} ${Math.round(middle + slope * (x - PAPER_WIDTH / 2) + side * thickness)}`;
+      });
+    return (depth: number) => `M${[...edge(-0.6, depth), ...edge(1, depth).reverse()].join(" ")}z`;
+  });
+  return Array.from({ length: BAND_DEPTH }, (_, depth) =>
+    node("path", {
+      d: bands.map((strip) => strip(depth)).join(""),
+      fill: PAPER,
+      fillOpacity: 0.085,
+    }),
+  );
 }
 
 /** Where a cup once stood: wavering circles that pile up into an uneven stain. */
@@ -69,8 +83,9 @@ export const faded: Material = {
       ...thermalInk(sheet.impression, INK, PAPER),
       ...unevenHeat(sheet, PAPER),
       ...headWear(sheet, PAPER, 1.2),
-      flecks(sheet, "flaking", TILES.pits, PAPER, 0.4),
-      wash(sheet, "lost", "down", PAPER, lostBands(sheet), between(random, -0.1, 0.1)),
+      flecks(sheet, "flaking", TILES.fibres, PAPER, 0.2),
+      ...lostBands(sheet),
+      ...restruckBarcode(sheet.impression, INK),
       wash(sheet, "tan", "across", TAN, [
         [0, 0.3],
         [0.02, 0.14],

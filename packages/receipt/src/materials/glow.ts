@@ -1,4 +1,4 @@
-import { CLEARED, coat, INKED } from "./ink";
+import { CLEARED, coat, INKED, restruckBarcode } from "./ink";
 import { between, type Material } from "./material";
 import { stock, tornSheet } from "./stock";
 import { flecks, headWear, TILES, wanderingStops, wash } from "./textures";
@@ -48,9 +48,10 @@ export const glow: Material = {
         }),
       ),
       ...coat(impression, ["dither"], { colour: HALO, x: 0.5, y: 0.5 }),
+      ...coat(impression, ["barcode"], { colour: HALO, opacity: 0.12, spread: 7 }),
       ...coat(impression, INKED, { colour: CORE, opacity: 0.94 }),
       ...coat(impression, CLEARED, { colour: NIGHT, opacity: 0.95 }),
-      ...coat(impression, ["overprint"], { colour: CORE }),
+      ...coat(impression, ["overprint", "barcode"], { colour: CORE }),
       wash(
         sheet,
         "charge",
@@ -61,6 +62,7 @@ export const glow: Material = {
       ),
       flecks(sheet, "crystals", TILES.pores, "#0A5236", 0.3),
       ...headWear(sheet, NIGHT, 0.6),
+      ...restruckBarcode(impression, CORE),
       rim(14, 0.05),
       rim(7, 0.1),
       rim(2.6, 0.45),

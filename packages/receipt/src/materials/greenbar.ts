@@ -1,4 +1,4 @@
-import { thermalInk } from "./ink";
+import { restruckBarcode, thermalInk } from "./ink";
 import { type Material, PAPER_WIDTH, type Sheet } from "./material";
 import { grain, stock, unevenHeat } from "./stock";
 import { tornOutline } from "./tear";
@@ -56,6 +56,7 @@ export const greenbar: Material = {
       ...unevenHeat(sheet, PAPER),
 
       ...ruling(sheet),
+      ...restruckBarcode(sheet.impression, RIBBON),
       grain(sheet, "#33502F", 0.05),
       ...lighting(sheet, "#22382C"),
     ]);

@@ -77,6 +77,11 @@ export function thermalInk(impression: Impression, ink: string, paper: string): 
     ...coat(impression, INKED, { colour: ink, opacity: 0.92 }),
     ...coat(impression, CLEARED, { colour: paper, opacity: 0.7, x: 0.3, y: 0.35 }),
     ...coat(impression, CLEARED, { colour: paper, opacity: 0.92 }),
-    ...coat(impression, ["overprint"], { colour: ink, opacity: 0.95 }),
+    ...coat(impression, ["overprint", "barcode"], { colour: ink, opacity: 0.95 }),
   ];
+}
+
+/** Goes over the wear, which would otherwise split a bar in two for a scanner. */
+export function restruckBarcode(impression: Impression, ink: string): DrawingNode[] {
+  return coat(impression, ["barcode"], { colour: ink, opacity: 0.72 });
 }

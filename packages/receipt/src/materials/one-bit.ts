@@ -29,7 +29,7 @@ export function oneBit(
     { d: fills.heavy + fills.type, fill: BLACK },
     ...strokes(true),
     { d: fills.cleared, fill: WHITE },
-    { d: fills.overprint, fill: BLACK },
+    { d: fills.overprint + fills.barcode, fill: BLACK },
   ]
     .filter(({ d }) => d !== "")
     .map((props) => node("path", props));

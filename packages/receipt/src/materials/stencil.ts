@@ -1,4 +1,4 @@
-import { CLEARED, coat } from "./ink";
+import { CLEARED, coat, restruckBarcode } from "./ink";
 import { between, type Material, once, PAPER_WIDTH, tenths } from "./material";
 import { grain, stock, tornSheet } from "./stock";
 import { flecks, lighting, TILES, wanderingStops, wash } from "./textures";
@@ -48,10 +48,11 @@ export const stencil: Material = {
       ...coat(impression, ["traces", "heavy", "type"], { colour: BLUE, opacity: 0.92 }),
       ...coat(impression, CLEARED, { colour: PINK, x: x / 3, y: y / 3, opacity: 0.9 }),
       ...coat(impression, CLEARED, { colour: PAPER }),
-      ...coat(impression, ["overprint"], { colour: BLUE }),
+      ...coat(impression, ["overprint", "barcode"], { colour: BLUE }),
       wash(sheet, "roller", "across", PAPER, wanderingStops(random, 9, 0.2)),
       flecks(sheet, "pores", TILES.pores, PAPER, 0.45),
       flecks(sheet, "pits", TILES.pits, PAPER, 0.7),
+      ...restruckBarcode(impression, BLUE),
       grain(sheet, "#8A4A5A", 0.08),
       ...lighting(sheet, "#5A2E3C", 0.7),
     ]);

@@ -65,7 +65,7 @@ export function flecks(
 }
 
 /** Where along a gradient, from 0 to 1, and how opaque. */
-export type Stop = [offset: number, opacity: number, colour?: string];
+type Stop = [offset: number, opacity: number, colour?: string];
 
 function stopNodes(stops: readonly Stop[], colour: string): DrawingNode[] {
   return stops.map(([offset, opacity, stopColor = colour]) =>

@@ -17,7 +17,7 @@ export function unionPath(polygons: readonly Polygon[]): string {
       const to = polygon[(index + 1) % polygon.length];
       const back = exits.get(to)?.indexOf(from) ?? -1;
       if (back >= 0) exits.get(to)?.splice(back, 1);
-      else if (from !== to) exits.set(from, [...(exits.get(from) ?? []), to]);
+      else if (from !== to && !exits.get(from)?.push(to)) exits.set(from, [to]);
     });
   }
 

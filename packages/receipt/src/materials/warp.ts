@@ -34,30 +34,34 @@ const COMMAND = /([Mmhvz])(-?[\d.]+)?(?: (-?[\d.]+))?/g;
 /** Takes what the head prints: moves, and lines across and down. */
 function warpedPath(d: string, warp: Warp): string {
   let [x, y, startX, startY, pinnedX, pinnedY] = [0, 0, 0, 0, 0, 0];
-  return d.replace(COMMAND, (command, letter: string, first: string, second: string) => {
-    if (letter === "z") {
-      x = startX;
-      y = startY;
-      return command;
-    }
-    if (letter === "M" || letter === "m") {
-      pinnedX = startX = x = Number(first) + (letter === "m" ? x : 0);
-      pinnedY = startY = y = Number(second) + (letter === "m" ? y : 0);
-      return `M${warp(x, y)}`;
-    }
-    const dx = letter === "h" ? Number(first) : 0;
-    const dy = letter === "v" ? Number(first) : 0;
-    x += dx;
-    y += dy;
-    if (Math.abs(x - pinnedX) + Math.abs(y - pinnedY) <= RIGID_REACH) return command;
-    pinnedX = x;
-    pinnedY = y;
-    let line = "";
-    const steps = Math.ceil(Math.abs(dx + dy) / RIGID_REACH) || 1;
-    for (let left = steps - 1; left >= 0; left--)
-      line += `L${warp(x - (dx * left) / steps, y - (dy * left) / steps)}`;
-    return line;
-  });
+  return d.replace(
+    COMMAND,
+    (command, letter: string, first: string, second: string, at: number) => {
+      if (letter === "z") {
+        x = startX;
+        y = startY;
+        return command;
+      }
+      if (letter === "M" || letter === "m") {
+        pinnedX = startX = x = Number(first) + (letter === "m" ? x : 0);
+        pinnedY = startY = y = Number(second) + (letter === "m" ? y : 0);
+        const next = d[at + command.length];
+        return next === "h" || next === "v" ? `M${warp(x, y)}` : "";
+      }
+      const dx = letter === "h" ? Number(first) : 0;
+      const dy = letter === "v" ? Number(first) : 0;
+      x += dx;
+      y += dy;
+      if (Math.abs(x - pinnedX) + Math.abs(y - pinnedY) <= RIGID_REACH) return command;
+      pinnedX = x;
+      pinnedY = y;
+      let line = "";
+      const steps = Math.ceil(Math.abs(dx + dy) / RIGID_REACH) || 1;
+      for (let left = steps - 1; left >= 0; left--)
+        line += `L${warp(x - (dx * left) / steps, y - (dy * left) / steps)}`;
+      return line;
+    },
+  );
 }
 
 export function warpedImpression({ dither, fills, traces }: Impression, warp: Warp): Impression {

@@ -1,7 +1,7 @@
 import { distanceFigure, type Outline, printClock } from "@route-receipt/workout";
 
 import { dial } from "../blocks/dial";
-import { markWordOf, nameOf, roundingLine, sayEntry } from "../blocks/entries";
+import { amountOf, markWordOf, nameOf, roundingLine, sayEntry } from "../blocks/entries";
 import { featLines, statList } from "../blocks/figures";
 import { ledger } from "../blocks/ledger";
 import { pictogram } from "../blocks/pictograms";
@@ -9,7 +9,7 @@ import { picture } from "../blocks/picture";
 import { insetBox, ROUTE_MARGIN, routeIn, routeKey } from "../blocks/route";
 import { headedRule, rule } from "../blocks/rules";
 import type { Facts, WorkoutFacts } from "../facts/facts";
-import { printHours, printStat } from "../facts/stats";
+import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { type Box, circlePolyline, framePath, polylinePath, rectPath } from "../printer/shapes";
 import { FONTS } from "../type/fonts";
@@ -118,17 +118,17 @@ export function cafe(roll: Roll, facts: Facts): void {
   if (facts.place) roll.centred(facts.place, font);
   roll.centred(own.motto, FONTS.note);
   rule(roll, "dotted");
-  roll.pair(facts.date, facts.kind === "workout" ? printHours(facts) : facts.category, { font });
+  roll.pair(facts.date, facts.detail, { font });
   headedRule(roll, own.special);
   roll.centred(facts.title, FONTS.serifTall);
   if (facts.kind === "workout") placeSetting(roll, facts);
-  else picture(roll, facts, 0);
+  else picture(roll, facts);
 
   if (items) {
     headedRule(roll, own.order);
     for (const entry of items.entries) {
       const word = markWordOf(entry, items, facts).toLowerCase();
-      const amount = entry.share > 0 ? `${entry.amount} ${items.amountUnit}`.trim() : entry.note;
+      const amount = amountOf(entry, items);
       roll.setPair(nameOf(entry, items) + (word && ` (${word})`), amount, { font, leader: true });
       sayEntry(roll, entry, items, facts);
     }

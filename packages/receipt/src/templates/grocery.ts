@@ -7,7 +7,7 @@ import { pictogram } from "../blocks/pictograms";
 import { picture } from "../blocks/picture";
 import { dashesPath, rule } from "../blocks/rules";
 import type { Entry, Facts, Itemisation } from "../facts/facts";
-import { printHours, printStat } from "../facts/stats";
+import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { FONTS } from "../type/fonts";
 import { shortened } from "../type/wrap";
@@ -45,7 +45,7 @@ function coupon(roll: Roll, facts: Facts): void {
   pictogram(roll, "scissors", x + 18, y + 34, 34, 2);
   roll.fill(dashesPath(x + 44, y + 33, width - 44));
   roll.band(() => bigLine(roll, own.coupon, FONTS.tall));
-  picture(roll, facts, 260);
+  picture(roll, facts);
   roll.centred(own.couponTerms, FONTS.note);
 }
 
@@ -61,12 +61,12 @@ export function grocery(roll: Roll, facts: Facts): void {
   });
   roll.feed(14);
   if (facts.place) roll.line(facts.place);
-  roll.pair(facts.date, facts.kind === "workout" ? printHours(facts) : "");
+  roll.pair(facts.date, facts.detail);
   roll.pair(own.till, facts.serial);
   rule(roll, "double");
 
   roll.pair(facts.title, items?.amountUnit ?? "", { font: FONTS.tall, valueFont: FONTS.tall });
-  if (facts.kind === "period") roll.line(facts.category, FONTS.label);
+
   if (items) {
     goods(roll, items, facts);
     roll.inset(roll.width >> 2, 0, () => {

@@ -1,4 +1,4 @@
-import { ROUTE_TYPES } from "@route-receipt/workout";
+import { isRouteType, ROUTE_TYPES } from "@route-receipt/workout";
 
 import { entryBars } from "../blocks/entries";
 import { bigLine, featLines } from "../blocks/figures";
@@ -8,7 +8,7 @@ import { picture } from "../blocks/picture";
 import { dashesPath, framed, headedRule } from "../blocks/rules";
 import { elevationProfile, surveyMap } from "../blocks/survey";
 import type { Facts } from "../facts/facts";
-import { printHours, printStat } from "../facts/stats";
+import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { framePath } from "../printer/shapes";
 import { FONTS } from "../type/fonts";
@@ -27,6 +27,7 @@ function field(roll: Roll, label: string, answer: string): void {
 
 function tickBoxes(roll: Roll, facts: Facts): void {
   const ticked = facts.kind === "workout" ? [facts.emblem] : facts.workouts.map(({ type }) => type);
+  if (!ticked.some(isRouteType)) return;
   const { x, y, width } = roll.take(40);
   ROUTE_TYPES.forEach((type, index) => {
     const left = x + Math.round((index * (width + 12)) / ROUTE_TYPES.length);
@@ -51,15 +52,14 @@ export function permit(roll: Roll, facts: Facts): void {
       tickBoxes(roll, facts);
       if (facts.place) field(roll, own.district, facts.place);
       field(roll, own.date, facts.date);
-      if (facts.kind === "workout") field(roll, own.hours, printHours(facts));
-      else field(roll, own.covers, facts.category);
+      field(roll, facts.kind === "workout" ? own.hours : own.covers, facts.detail);
       for (const stat of [facts.headline, ...facts.stats]) field(roll, stat.label, printStat(stat));
 
       if (facts.kind === "workout" && facts.outline) {
         roll.feed(16);
         surveyMap(roll, facts.outline, facts);
         elevationProfile(roll, facts.outline, facts);
-      } else picture(roll, facts, 260);
+      } else picture(roll, facts);
       if (items) {
         headedRule(roll, own.log);
         entryBars(roll, items, facts);

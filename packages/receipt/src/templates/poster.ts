@@ -6,7 +6,6 @@ import { periodPicture } from "../blocks/period-pictures";
 import { insetBox, routeHeight, routeIn } from "../blocks/route";
 import { rule } from "../blocks/rules";
 import type { Facts } from "../facts/facts";
-import { printHours } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { FONTS } from "../type/fonts";
 
@@ -25,11 +24,11 @@ export function poster(roll: Roll, facts: Facts): void {
 
   roll.band(() => {
     roll.feed(8);
-    roll.pair(facts.title, isWorkout ? facts.date : facts.category, { font: FONTS.label });
+    roll.pair(facts.title, isWorkout ? facts.date : words.poster.edition, { font: FONTS.label });
     roll.feed(12);
     artwork(roll, facts);
     roll.feed(12);
-    roll.pair(isWorkout ? printHours(facts) : words.poster.edition, facts.serial, {
+    roll.pair(facts.detail, facts.serial, {
       font: FONTS.label,
     });
     roll.feed(6);

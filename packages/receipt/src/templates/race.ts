@@ -4,7 +4,7 @@ import { ledger } from "../blocks/ledger";
 import { picture } from "../blocks/picture";
 import { chequers, framed, headedRule, rule } from "../blocks/rules";
 import type { Facts, Itemisation } from "../facts/facts";
-import { printHours, timeStat } from "../facts/stats";
+import { timeStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { discPath, rectPath } from "../printer/shapes";
 import { FONTS } from "../type/fonts";
@@ -85,17 +85,18 @@ export function race(roll: Roll, facts: Facts): void {
   const { words, items } = facts;
   const own = words.race;
   const time = timeStat(facts.activeSeconds, facts);
+  const timeLabel = facts.kind === "workout" ? own.finishTime : time.label;
 
   chequers(roll, 3);
   roll.feed(10);
   bigLine(roll, facts.kind === "workout" ? own.heading : own.standings);
-  roll.pair(facts.date, facts.kind === "workout" ? printHours(facts) : facts.category);
+  roll.pair(facts.date, facts.detail);
   roll.feed(12);
   bib(roll, facts);
   if (facts.distanceM !== null) {
     roll.feed(16);
-    roll.centred(facts.kind === "workout" ? own.finishTime : time.label, FONTS.label);
-    bigFigure(roll, { ...time, label: "" }, FONTS.huge);
+    roll.setWrapped(timeLabel, FONTS.label, "centre");
+    bigFigure(roll, { ...time, label: timeLabel }, FONTS.huge);
   }
   roll.feed(6);
   statGrid(
@@ -107,7 +108,7 @@ export function race(roll: Roll, facts: Facts): void {
   if (items) timingTable(roll, items, facts);
   ledger(roll, facts);
   if (facts.kind === "period" || facts.outline) headedRule(roll, own.course);
-  picture(roll, facts, 260);
+  picture(roll, facts);
   rule(roll);
   roll.pair(own.position, facts.activeSeconds > 0 ? own.positionHeld : own.didNotStart, {
     leader: true,

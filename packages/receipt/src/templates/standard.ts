@@ -7,7 +7,7 @@ import { roundel } from "../blocks/pictograms";
 import { picture } from "../blocks/picture";
 import { rule } from "../blocks/rules";
 import type { Facts } from "../facts/facts";
-import { printHours, printStat } from "../facts/stats";
+import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { FONTS } from "../type/fonts";
 
@@ -21,15 +21,13 @@ export function standard(roll: Roll, facts: Facts): void {
   roll.centred(own.motto, FONTS.note);
   if (facts.place) roll.centred(facts.place);
   rule(roll);
-  roll.pair(facts.date, facts.kind === "workout" ? printHours(facts) : facts.serial);
+  roll.pair(facts.date, facts.detail);
   roll.feed(8);
-  roll.band(() =>
-    roll.pair(facts.title, facts.kind === "workout" ? facts.serial : "", { font: FONTS.strong }),
-  );
+  roll.band(() => roll.pair(facts.title, facts.serial, { font: FONTS.strong }));
   roll.feed(10);
-  if (facts.kind === "period") roll.centred(facts.category, FONTS.label);
+
   bigFigure(roll, facts.headline, FONTS.giant);
-  picture(roll, facts, 340);
+  picture(roll, facts, { tallest: 340 });
   rule(roll);
 
   if (items) {

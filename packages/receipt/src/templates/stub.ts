@@ -6,19 +6,20 @@ import { picture } from "../blocks/picture";
 import { routeIn } from "../blocks/route";
 import { rule } from "../blocks/rules";
 import type { Facts } from "../facts/facts";
-import { printHours, printStat } from "../facts/stats";
+import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { rectPath } from "../printer/shapes";
 import { FONTS } from "../type/fonts";
 
 const SPINE = 66;
 const GAP = 16;
+const MOST_STATS = 4;
 
 function figuresBesideRoute(roll: Roll, facts: Facts): void {
   const top = roll.y;
   const side = Math.floor(roll.width / 2);
   roll.inset(0, side, () => {
-    for (const stat of facts.stats.slice(0, 3)) {
+    for (const stat of facts.stats.slice(0, MOST_STATS)) {
       roll.setWrapped(stat.label, FONTS.label, "left");
       roll.setWrapped(printStat(stat), FONTS.strong, "left");
       roll.say(stat.label, printStat(stat));
@@ -34,26 +35,25 @@ function figuresBesideRoute(roll: Roll, facts: Facts): void {
 /** A short cinema stub with a black spine. */
 export function stub(roll: Roll, facts: Facts): void {
   const { words, items } = facts;
-  const spineText = facts.kind === "workout" ? facts.category : words.kinds[facts.period.kind];
 
   const top = roll.y;
   roll.inset(SPINE + GAP, 0, () => {
     roll.pair(words.stub.admit, facts.serial, { font: FONTS.label });
     bigFigure(roll, facts.headline, FONTS.giant, "left");
-    roll.pair(facts.date, facts.kind === "workout" ? printHours(facts) : "");
+    roll.pair(facts.date, facts.detail);
     if (facts.place) roll.line(facts.place);
-    if (facts.kind === "period") roll.line(facts.category, FONTS.label);
+
     rule(roll, "dotted");
     figuresBesideRoute(roll, facts);
   });
   const { sideways } = FONTS;
-  const textFoot = (top + roll.y + sideways.widthOf(spineText)) >> 1;
+  const textFoot = (top + roll.y + sideways.widthOf(facts.category)) >> 1;
   const textLeft = roll.left + ((SPINE - sideways.capHeight) >> 1) - sideways.capTop;
   roll.fill(rectPath(roll.left, top, SPINE, roll.y - top), "heavy");
-  roll.fill(`M${textLeft} ${textFoot}${sideways.pathOf(spineText)}`, "cleared");
+  roll.fill(`M${textLeft} ${textFoot}${sideways.pathOf(facts.category)}`, "cleared");
   roll.say(facts.title);
 
-  if (facts.kind === "period") picture(roll, facts, 0);
+  if (facts.kind === "period") picture(roll, facts);
   if (items) {
     roll.feed(16);
     entryColumns(roll, items, facts, 44);

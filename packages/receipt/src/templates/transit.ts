@@ -1,6 +1,6 @@
 import { metresBetween, positionAt } from "@route-receipt/workout";
 
-import { markWordOf, nameOf, roundingLine, sayEntry } from "../blocks/entries";
+import { amountOf, markWordOf, nameOf, roundingLine, sayEntry } from "../blocks/entries";
 import { bigLine, featLines, statGrid } from "../blocks/figures";
 import { ledger } from "../blocks/ledger";
 import { pictogram } from "../blocks/pictograms";
@@ -18,8 +18,7 @@ const RETURN_WITHIN_M = 250;
 /** A masked route is an open ticket: "return" would say that both ends are in one zone. */
 function ticketOf(facts: Facts): string {
   const own = facts.words.transit;
-  if (facts.kind === "period")
-    return filledIn(own.pass, { kind: facts.words.kinds[facts.period.kind] });
+  if (facts.kind === "period") return filledIn(own.pass, { kind: facts.category });
   if (!facts.outline || facts.outline.masked) return own.open;
   const { xy } = facts.outline;
   const apartM = metresBetween(
@@ -55,7 +54,7 @@ function callingPoints(roll: Roll, items: Itemisation, facts: Facts): void {
       if (entry.mark !== "best") roll.fill(discPath(x, y, 5), "cleared");
     }
     const font = entry.mark === "best" ? FONTS.strong : FONTS.body;
-    const amount = entry.share > 0 ? `${entry.amount} ${items.amountUnit}`.trim() : entry.note;
+    const amount = amountOf(entry, items);
     const name = `${nameOf(entry, items)} ${markWordOf(entry, items, facts)}`.trim();
     roll.inset(36, 0, () => roll.setPair(name, amount, { font, leader: true }));
     sayEntry(roll, entry, items, facts);
@@ -89,7 +88,7 @@ export function transit(roll: Roll, facts: Facts): void {
   roll.feed(12);
   const top = roll.y;
   roll.inset(EDGE, EDGE, () => {
-    roll.pair(facts.kind === "workout" ? facts.title : facts.category, facts.date, {
+    roll.pair(facts.kind === "workout" ? facts.title : facts.detail, facts.date, {
       font: FONTS.label,
     });
     roll.feed(12);
@@ -99,7 +98,7 @@ export function transit(roll: Roll, facts: Facts): void {
     roll.feed(10);
     statGrid(roll, [facts.headline, ...facts.stats], "boxed");
     roll.feed(6);
-    picture(roll, facts, 300);
+    picture(roll, facts, { tallest: 320, marksDistance: true });
     if (items) {
       headedRule(roll, own.callingAt);
       callingPoints(roll, items, facts);

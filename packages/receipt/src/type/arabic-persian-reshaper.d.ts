@@ -1,4 +1,4 @@
 declare module "arabic-persian-reshaper" {
-  const shapers: { PersianShaper: { convertArabic(text: string): string } };
+  const shapers: { ArabicShaper: { convertArabic(text: string): string } };
   export default shapers;
 }

@@ -1,9 +1,9 @@
 import { contourPath, contoursOf, type DotTest, type Stretch } from "./contours";
 import { type DotGlyph, type Face, openFace } from "./face";
-import serif from "./faces/serif.json";
-import small from "./faces/small.json";
-import till from "./faces/till.json";
-import world from "./faces/world.json";
+import serif from "./faces/serif.json" with { type: "json" };
+import small from "./faces/small.json" with { type: "json" };
+import till from "./faces/till.json" with { type: "json" };
+import world from "./faces/world.json" with { type: "json" };
 import { inPrintOrder, isCombining } from "./shaping";
 
 type Typeface = {
@@ -57,6 +57,11 @@ const QUESTION_MARK = 0x3f;
 const dotsOf = ({ width, rows }: DotGlyph): Dots => ({
   width,
   isDot: (x, y) => x >= 0 && x < width && (rows[y] & (0x8000 >> x)) !== 0,
+});
+
+const struckTwice = ({ width, rows }: DotGlyph): DotGlyph => ({
+  width,
+  rows: rows.map((row) => row | (row >> 1)),
 });
 
 /** At one and a half times, every dot becomes two by two, so that strokes keep an even weight. */
@@ -125,12 +130,8 @@ export class Font {
 
   private cut(code: number): Glyph {
     const { width, isDot } = this.dotsFor(code);
-    const struck: DotTest = (x, y) => isDot(x, y) || isDot(x - 1, y);
-    const contours = contoursOf(
-      width,
-      this.typeface.height,
-      this.style.emphasised ? struck : isDot,
-    );
+
+    const contours = contoursOf(width, this.typeface.height, isDot);
     const character = String.fromCodePoint(code);
     const isKerned = this.style.isKerned && ".,:".includes(character);
     const advance = isCombining(character) ? 0 : isKerned ? width / 2 : width;
@@ -142,8 +143,9 @@ export class Font {
   private dotsFor(code: number): Dots {
     for (const face of this.typeface.faces) {
       const glyph = face(code);
-      if (glyph) return dotsOf(glyph);
+      if (glyph) return dotsOf(this.style.emphasised ? struckTwice(glyph) : glyph);
     }
+    // The fallback is never emphasised: its strokes are one dot apart, and would run together.
     const glyph = worldFace(code);
     return glyph ? enlarged(dotsOf(glyph), this.typeface.fallback) : this.dotsFor(QUESTION_MARK);
   }

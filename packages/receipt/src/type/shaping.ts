@@ -12,8 +12,7 @@ let bidi: Bidi | undefined;
 export function inPrintOrder(text: string): string {
   const visible = text.normalize("NFC").replace(INVISIBLE, "");
   if (!RIGHT_TO_LEFT.test(visible)) return visible;
-  // The Persian table is the Arabic one with more letters, and with the right final alef maksura.
-  const joined = shapers.PersianShaper.convertArabic(visible.replace(/\p{Mn}/gu, ""));
+  const joined = shapers.ArabicShaper.convertArabic(visible.replace(/\p{Mn}/gu, ""));
   bidi ??= createBidi();
   return bidi.getReorderedString(joined, bidi.getEmbeddingLevels(joined));
 }
