@@ -44,6 +44,8 @@ export type Drawing = {
   lineStops: number[];
   /** The receipt as plain lines, for a screen reader. */
   text: string[];
+  /** Every shape lies on whole dots, and should be drawn without anti-aliasing. */
+  isOneBit?: boolean;
 };
 
 export function node<Tag extends DrawingTag>(
@@ -95,8 +97,9 @@ function markupOf({ tag, props, children }: DrawingNode): string {
   return `${markup}</${tag}>`;
 }
 
-export function toSvg({ width, height, nodes }: Drawing): string {
-  let svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">`;
+export function toSvg({ width, height, nodes, isOneBit }: Drawing): string {
+  const edges = isOneBit ? ` shape-rendering="crispEdges"` : "";
+  let svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"${edges}>`;
   for (const child of nodes) svg += markupOf(child);
   return `${svg}</svg>`;
 }

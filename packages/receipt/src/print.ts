@@ -27,14 +27,13 @@ export const PRINTER_WIDTHS = [384, 576] as const;
 export type PrinterWidth = (typeof PRINTER_WIDTHS)[number];
 
 /** Forty columns of type, with a margin wide enough for sprocket holes. */
-const PAPER_MARGIN = { side: 48, end: 64 };
+const PAPER_MARGIN = { side: 48, end: 58 };
 const PRINTER_END_MARGIN = 16;
 
 function runOff(
   roll: Roll,
   subject: ReceiptSubject,
   options: Omit<PrintOptions, "materialId">,
-  isInkLight = false,
 ): Omit<Drawing, "width" | "nodes"> {
   const { templateId, units, weekStart, showSplits, wording: words = receiptWording } = options;
   const locale = { words, units, weekStart };
@@ -46,7 +45,7 @@ function runOff(
 
   const endMargin = roll.y;
   TEMPLATES[templateId](roll, facts);
-  barcode(roll, barcodeValue, words, isInkLight);
+  barcode(roll, barcodeValue, words);
   if (options.freeMark) freeMark(roll, words);
   roll.feed(endMargin);
   return { id: facts.id, barcodeValue, height: roll.y, lineStops: roll.lineStops, text: roll.text };
@@ -55,8 +54,13 @@ function runOff(
 /** A receipt on torn paper. The same subject and options always give the same drawing. */
 export function printReceipt(subject: ReceiptSubject, options: PrintOptions): Drawing {
   const material = MATERIALS[options.materialId];
-  const roll = new Roll(PAPER_MARGIN.side, PAPER_WIDTH - PAPER_MARGIN.side, PAPER_MARGIN.end);
-  const printed = runOff(roll, subject, options, material.isInkLight);
+  const roll = new Roll(
+    PAPER_MARGIN.side,
+    PAPER_WIDTH - PAPER_MARGIN.side,
+    PAPER_MARGIN.end,
+    material.isInkLight,
+  );
+  const printed = runOff(roll, subject, options);
   const sheet = {
     height: printed.height,
     impression: roll.impression,
@@ -73,5 +77,10 @@ export function printForPrinter(
 ): Drawing {
   const roll = new Roll(0, width, PRINTER_END_MARGIN);
   const printed = runOff(roll, subject, options);
-  return { ...printed, width, nodes: oneBit(roll.impression, width, printed.height) };
+  return {
+    ...printed,
+    width,
+    nodes: oneBit(roll.impression, width, printed.height),
+    isOneBit: true,
+  };
 }

@@ -8,12 +8,7 @@ const BAR_HEIGHT = 72;
 const QUIET_MODULES = 10;
 
 /** Where the ink is lighter than the paper, the spaces are printed and the bars left bare. */
-export function barcode(
-  roll: Roll,
-  value: string,
-  words: ReceiptWording,
-  isInkLight: boolean,
-): void {
+export function barcode(roll: Roll, value: string, words: ReceiptWording): void {
   const widths = code128(value);
   const modules = widths.reduce((sum, width) => sum + width);
   const module = Math.floor(roll.width / (modules + 2 * QUIET_MODULES));
@@ -22,7 +17,7 @@ export function barcode(
 
   // The bars wind anticlockwise, which makes them holes in a plate.
   const quiet = (QUIET_MODULES + 4) * module;
-  let d = isInkLight
+  let d = roll.isInkLight
     ? rectPath(left - quiet, y - 6, modules * module + 2 * quiet, BAR_HEIGHT + 12)
     : "";
   for (let i = 0, x = left; i < widths.length; x += widths[i++] * module)

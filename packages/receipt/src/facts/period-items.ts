@@ -33,6 +33,11 @@ function workoutsOfDay({ workouts, words }: Source): Group[] {
   return rest.length > 0 ? [...groups, { label: restLabel, workouts: rest }] : groups;
 }
 
+function daySpanOf(dates: LocalDate[]): string {
+  const [first, last] = [dates[0], dates[dates.length - 1]].map((date) => date.slice(8));
+  return first === last ? first : `${first}-${last}`;
+}
+
 function groupsOf(source: Source): Group[] {
   const { period, byDate, weekStart, words } = source;
   const grouped = (keyOf: (date: LocalDate) => string, labelOf: (dates: LocalDate[]) => string) =>
@@ -48,8 +53,7 @@ function groupsOf(source: Source): Group[] {
     case "month":
       return grouped(
         (date) => periodAround("week", date, weekStart).first,
-        (dates) =>
-          [...new Set([dates[0], dates[dates.length - 1]])].map((d) => d.slice(8)).join("-"),
+        (dates) => `${daySpanOf(dates)} ${printDate(period.first, words.dates.month)}`,
       );
     case "year":
       return grouped(

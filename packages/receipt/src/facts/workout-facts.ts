@@ -72,7 +72,7 @@ export function workoutFacts(
     feats: [
       feats.isLongest && filledIn(words.feats.longest, { type }),
       feats.streakDays > 1 && filledIn(words.feats.streak, { days: feats.streakDays }),
-      showSplits && isNegativeSplit(splits) && words.feats.negativeSplit,
+      showSplits && workout.type === "run" && isNegativeSplit(splits) && words.feats.negativeSplit,
     ].filter((feat) => feat !== false),
   };
 }

@@ -43,7 +43,7 @@ function lostBands({ height, random }: Sheet): DrawingNode[] {
     node("path", {
       d: bands.map((strip) => strip(depth)).join(""),
       fill: PAPER,
-      fillOpacity: 0.085,
+      fillOpacity: 0.072,
     }),
   );
 }
@@ -85,7 +85,7 @@ export const faded: Material = {
       ...headWear(sheet, PAPER, 1.2),
       flecks(sheet, "flaking", TILES.fibres, PAPER, 0.2),
       ...lostBands(sheet),
-      ...restruckBarcode(sheet.impression, INK),
+      ...restruckBarcode(sheet.impression, "#64555A"),
       wash(sheet, "tan", "across", TAN, [
         [0, 0.3],
         [0.02, 0.14],

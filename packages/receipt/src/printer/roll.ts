@@ -24,6 +24,8 @@ export class Roll {
     public left: number,
     public right: number,
     public y: number,
+    /** On a dark paper, where whatever is printed comes out light. */
+    readonly isInkLight = false,
   ) {}
 
   get width(): number {

@@ -4,7 +4,7 @@ import { bigFigure, bigLine, featLines, statGrid } from "../blocks/figures";
 import { ledger } from "../blocks/ledger";
 import { periodPicture } from "../blocks/period-pictures";
 import { insetBox, routeHeight, routeIn } from "../blocks/route";
-import { rule } from "../blocks/rules";
+import { framed, rule } from "../blocks/rules";
 import type { Facts } from "../facts/facts";
 import type { Roll } from "../printer/roll";
 import { FONTS } from "../type/fonts";
@@ -22,7 +22,7 @@ export function poster(roll: Roll, facts: Facts): void {
   const { words, items } = facts;
   const isWorkout = facts.kind === "workout";
 
-  roll.band(() => {
+  const panel = (): void => {
     roll.feed(8);
     roll.pair(facts.title, isWorkout ? facts.date : words.poster.edition, { font: FONTS.label });
     roll.feed(12);
@@ -32,7 +32,10 @@ export function poster(roll: Roll, facts: Facts): void {
       font: FONTS.label,
     });
     roll.feed(6);
-  });
+  };
+  // Dark paper is its own black.
+  if (roll.isInkLight) framed(roll, 4, 10, panel);
+  else roll.band(panel);
   roll.feed(10);
   bigLine(roll, isWorkout ? (facts.place ?? facts.category) : facts.date, FONTS.giant);
   if (!isWorkout && facts.place) roll.centred(facts.place);

@@ -16,7 +16,7 @@ export function standard(roll: Roll, facts: Facts): void {
   const { words, items } = facts;
   const own = words.standard;
 
-  roundel(roll, facts.emblem, roll.middle, roll.take(96).y + 44, 44);
+  roundel(roll, facts.emblem, roll.middle, roll.take(82).y + 39, 39);
   bigLine(roll, own.shop);
   roll.centred(own.motto, FONTS.note);
   if (facts.place) roll.centred(facts.place);
@@ -24,10 +24,10 @@ export function standard(roll: Roll, facts: Facts): void {
   roll.pair(facts.date, facts.detail);
   roll.feed(8);
   roll.band(() => roll.pair(facts.title, facts.serial, { font: FONTS.strong }));
-  roll.feed(10);
+  roll.feed(6);
 
   bigFigure(roll, facts.headline, FONTS.giant);
-  picture(roll, facts, { tallest: 340 });
+  picture(roll, facts, { tallest: 300 });
   rule(roll);
 
   if (items) {
