@@ -14,6 +14,7 @@ import {
 import { splitsSchema } from "@route-receipt/workout/schemas";
 import { and, eq } from "drizzle-orm";
 
+import { blobIn } from "@/db/blob";
 import type { Store } from "@/db/store";
 import { routes, tracks, veiledOutlines } from "@/db/tables/workouts";
 import { inBatches } from "@/src/lib/batches";
@@ -51,7 +52,7 @@ export async function readTracks(
   workoutIds: readonly string[],
 ): Promise<Map<string, Track>> {
   const rows = await db
-    .select({ id: tracks.workoutId, blob: tracks.points })
+    .select({ id: tracks.workoutId, blob: blobIn(tracks.points) })
     .from(tracks)
     .where(isAmong(tracks.workoutId, workoutIds));
   return decodeEach(rows, unpackTrack);
@@ -64,7 +65,7 @@ export async function readOutlines(
   veil: Veil,
 ): Promise<Map<string, Outline>> {
   const rows = await store.db
-    .select({ id: routes.workoutId, blob: routes.outline })
+    .select({ id: routes.workoutId, blob: blobIn(routes.outline) })
     .from(routes)
     .where(isAmong(routes.workoutId, workoutIds));
   const outlines = decodeEach(rows, unpackOutline);
@@ -90,7 +91,7 @@ async function readVeiledOutlines(
 ): Promise<Map<string, Outline>> {
   const veilKey = stableId(JSON.stringify(veil.circles));
   const cached = await store.db
-    .select({ id: veiledOutlines.workoutId, blob: veiledOutlines.outline })
+    .select({ id: veiledOutlines.workoutId, blob: blobIn(veiledOutlines.outline) })
     .from(veiledOutlines)
     .where(and(isAmong(veiledOutlines.workoutId, workoutIds), eq(veiledOutlines.veilKey, veilKey)));
   const outlines = decodeEach(cached, unpackOutline);
