@@ -74,7 +74,7 @@ export const receiptWording = {
     best: "Best",
     partial: "Partial",
     rest: "Rest",
-    more: "{{number}} more",
+    more: "+{{number}} more",
     times: "×{{number}}",
     rounding: "Rounding",
     subtotal: "Subtotal",

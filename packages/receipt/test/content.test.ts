@@ -142,6 +142,11 @@ test("figures earn their lines", () => {
   expect(textOf(HARD_CASES["30-hours"])).toMatch(/07:30-13:\d\d\+1/);
 });
 
+test("a line of another length is never called the best", () => {
+  expect(textOf(HARD_CASES["30-hours"])).toMatch(/^km \d+1-\d+0, .*Fastest$/m);
+  expect(textOf(HARD_CASES["busy-day"])).not.toContain("Best");
+});
+
 test("the wording can be replaced", () => {
   expect(textOf(subjectOf(parkRun), { wording: { ...receiptWording, total: "Summe" } })).toContain(
     "Summe, 5.2",

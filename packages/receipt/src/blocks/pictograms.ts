@@ -46,7 +46,7 @@ export const PICTOGRAMS = {
   tick: { lines: [[3, 13, 9, 20, 23, 1]] },
 } satisfies Record<string, Pictogram>;
 
-export type PictogramName = keyof typeof PICTOGRAMS;
+type PictogramName = keyof typeof PICTOGRAMS;
 
 /** Centred on x and y. */
 export function pictogram(

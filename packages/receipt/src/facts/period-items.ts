@@ -23,12 +23,11 @@ const TITLES = { day: "workouts", week: "days", month: "weeks", year: "months" }
 const NOTHING = "-";
 
 function workoutsOfDay({ workouts, words }: Source): Group[] {
-  const listed = workouts.length > MOST_WORKOUT_LINES ? MOST_WORKOUT_LINES - 1 : workouts.length;
-  const groups = workouts.slice(0, listed).map((workout) => ({
+  const groups = workouts.slice(0, MOST_WORKOUT_LINES).map((workout) => ({
     label: `${clockAt(workout.startMs, workout, words)} ${words.types[workout.type]}`,
     workouts: [workout],
   }));
-  const rest = workouts.slice(listed);
+  const rest = workouts.slice(MOST_WORKOUT_LINES);
   const restLabel = filledIn(words.entries.more, { number: rest.length });
   return rest.length > 0 ? [...groups, { label: restLabel, workouts: rest }] : groups;
 }
@@ -80,7 +79,9 @@ export function periodItems(source: Source): Itemisation {
 
   const quantities = groups.map((group) => group[measure]);
   const most = Math.max(...quantities);
-  const best = quantities.filter(Boolean).length > 1 ? quantities.indexOf(most) : -1;
+  // The line that gathers up the rest of a long day is no match for a single workout.
+  const isContest = quantities.filter(Boolean).length > 1 && groups.length <= MOST_WORKOUT_LINES;
+  const best = isContest ? quantities.indexOf(most) : -1;
   const noteOn = ({ count, activeSeconds }: (typeof groups)[number]): string => {
     if (count === 0) return words.entries.rest;
     const showsTime = isByDistance && (period.kind === "day" || period.kind === "week");

@@ -13,7 +13,7 @@ import {
 import type { PeriodFacts } from "./facts";
 import { filledIn } from "../wording";
 
-export type PeriodRecord = { label: string; value: string; date: string };
+type PeriodRecord = { label: string; value: string; date: string };
 
 /** The first of those with the highest score, or null if none scores above zero. */
 export function topOf<Item>(

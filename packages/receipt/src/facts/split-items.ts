@@ -50,9 +50,9 @@ export function splitItems(
   const { words, units } = locale;
   const stretches = stretchesOf(splits, locale);
   const speeds = stretches.map(({ distanceM, seconds }) => distanceM / Math.max(1, seconds));
-  // A dash to the door is not a fastest kilometre, and one split alone has no rival.
-  const rivals = speeds.filter((_, index) => !stretches[index].partial);
-  const topSpeed = Math.max(...(rivals.length > 0 ? rivals : speeds));
+  // Only lines of full length compete: a dash to the door is not a fastest kilometre.
+  const rivals = speeds.filter((_, index) => stretches[index].distanceM === stretches[0].distanceM);
+  const topSpeed = Math.max(...rivals);
   const fastest = rivals.some((speed) => speed < topSpeed) ? rivals.indexOf(topSpeed) : -1;
   // Where each line is one kilometre or mile, its time is its pace.
   const showsTempo = type === "ride" || stretches.length < splits.length;

@@ -8,7 +8,7 @@ export const CRUMPLE_HEIGHT = 1200;
 const SHADE_LEVELS = 12;
 const SHEEN_LEVELS = [0.45, 0.3, 0.15];
 
-export type Crumple = {
+type Crumple = {
   /** Where the paper is darker than each level. Laid over one another they make gradients. */
   shadows: string[];
   /** Where it faces the light, which shows on the ink. */

@@ -2,7 +2,7 @@ import { type DrawingNode, node } from "../drawing";
 import type { FillLayer, Impression, Trace } from "../printer/impression";
 import { DITHER_DOTS } from "../printer/shapes";
 
-export type Coat = {
+type Coat = {
   colour: string;
   opacity?: number;
   /** How far the ink spreads past its dots, in dots. */
@@ -12,7 +12,7 @@ export type Coat = {
 };
 
 /** Which parts of the impression a coat covers. */
-export type Part = FillLayer | "dither" | "traces" | "clearedTraces";
+type Part = FillLayer | "dither" | "traces" | "clearedTraces";
 
 export const INKED: readonly Part[] = ["dither", "traces", "heavy", "type"];
 export const CLEARED: readonly Part[] = ["clearedTraces", "cleared"];

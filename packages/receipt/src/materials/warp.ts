@@ -4,7 +4,7 @@ import { between, PAPER_WIDTH, tenths } from "./material";
 import { Impression } from "../printer/impression";
 
 /** Where a point of the flat sheet ends up, as the two numbers of a path command. */
-export type Warp = (x: number, y: number) => string;
+type Warp = (x: number, y: number) => string;
 
 const CELL = 96;
 const COLUMNS = PAPER_WIDTH / CELL + 2;

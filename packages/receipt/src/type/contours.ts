@@ -1,7 +1,7 @@
 export type DotTest = (x: number, y: number) => boolean;
 
 /** A corner to start from, and then lengths that run across and down by turns. */
-export type Contour = { x: number; y: number; runs: number[] };
+type Contour = { x: number; y: number; runs: number[] };
 
 /** Outlines the dots of a grid: clockwise around ink, and anticlockwise around holes. */
 export function contoursOf(width: number, height: number, isDot: DotTest): Contour[] {
