@@ -20,15 +20,16 @@ import { usePlans } from "@/src/features/pro/hooks/use-store";
 export function PaywallScreen() {
   const { t } = useTranslation(["pro", "common"]);
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isPro = useIsPro();
   const { data: plans, isFetching, refetch } = usePlans();
   const [chosenId, setChosenId] = useState<PlanId>("yearly");
   const chosen = plans?.find(({ id }) => id === chosenId) ?? plans?.[0];
 
   // Whichever way Pro arrives: a purchase, a restore, or an approval from elsewhere.
-  const isDone = [useIsPro(), useIsFocused()].every(Boolean);
   useEffect(() => {
-    if (isDone) navigation.goBack();
-  }, [isDone, navigation]);
+    if (isPro && isFocused) navigation.goBack();
+  }, [isPro, isFocused, navigation]);
 
   return (
     <Screen title={t("title")} exit="close">

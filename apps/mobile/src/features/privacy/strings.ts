@@ -7,6 +7,8 @@ export const privacyStrings = {
   howTo: "Hold the map to add one.",
   about:
     "Shared routes are cut around each zone, which makes the place harder to find. The cut is wider than the circle and off its centre, so that its edge doesn't point to you.",
+  empty:
+    "No zones yet. Add one over your home or work. Places that you often start from will be suggested here.",
   add: "Add zone",
   addHere: "Add a zone where I am",
   numberedZone: "Zone {{number}}",

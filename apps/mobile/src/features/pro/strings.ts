@@ -4,7 +4,7 @@ export const proStrings = {
     receipts: "All {{templates}} templates and {{materials}} papers",
     periods: "Month and year receipts",
     wall: "Heat and Map views of your wall",
-    looks: "Theme colours, app icons and no free mark",
+    looks: "Colours, app icons, no free mark",
   },
   specimens: "Receipts in Pro templates and papers",
   choosePlan: "Plan",

@@ -44,6 +44,7 @@ export function ZoneList({
       {zones.map((zone) => (
         <ZoneRow key={zone.id} zone={zone} onEdit={() => onEdit(zone)} />
       ))}
+      {zones.length + suggestions.length === 0 && <Label tone="muted">{t("empty")}</Label>}
       {suggestions.length > 0 && (
         <Card className="pb-1.5">
           <Label role="heading" size="small" tone="muted" className="font-semibold">

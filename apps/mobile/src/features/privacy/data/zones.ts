@@ -8,7 +8,7 @@ import { i18n } from "@/src/i18n";
 
 import { USUAL_RADIUS_M, zoneSchema } from "../domain/zone";
 
-/** Unchecked, so that a damaged zone, which stops all sharing, can still be seen and deleted. */
+/** For listing. What is hidden comes from `readSharingVeil`, which checks each zone. */
 export function readZones({ db }: Store): Promise<PrivacyZone[]> {
   return db.select().from(zones).orderBy(zones.label);
 }

@@ -2,7 +2,7 @@ import { type PrintOptions, printReceipt } from "@route-receipt/receipt";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { store } from "@/db";
 import { Paper } from "@/src/features/receipts/components/paper";
@@ -15,11 +15,14 @@ const STYLES: Pick<PrintOptions, "templateId" | "materialId">[] = [
   { templateId: "race", materialId: "stencil" },
 ];
 const TILTS = ["-4deg", "0deg", "4deg"];
-const PAPER_WIDTH = 108;
+const WIDEST_PAPER = 136;
+/** The page's margins, and room for the tilt. */
+const MARGINS = 76;
 const STRIP_HEIGHT = 176;
 
 function Fan({ workoutId }: { workoutId: string }) {
   const receipt = useReceipt({ kind: "workout", workoutId });
+  const width = Math.min(WIDEST_PAPER, (useWindowDimensions().width - MARGINS) / STYLES.length);
   const drawings = useMemo(
     () =>
       receipt
@@ -32,7 +35,7 @@ function Fan({ workoutId }: { workoutId: string }) {
       key={order}
       style={{ marginTop: order === 1 ? 12 : 20, transform: [{ rotate: TILTS[order] }] }}
     >
-      <Paper drawing={drawing} width={PAPER_WIDTH} maxHeight={STRIP_HEIGHT} />
+      <Paper drawing={drawing} width={width} maxHeight={STRIP_HEIGHT} />
     </View>
   ));
 }

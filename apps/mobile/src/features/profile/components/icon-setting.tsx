@@ -31,7 +31,7 @@ export function IconSetting() {
           value,
           label: t(`look.icons.${value}`),
           locked: needsPro(value),
-          picture: <Image source={ICON_PREVIEWS[value]} alt="" style={{ flex: 1 }} />,
+          picture: <Image source={ICON_PREVIEWS[value]} style={{ flex: 1 }} />,
         }))}
         value={picked}
         onChange={setPicked}

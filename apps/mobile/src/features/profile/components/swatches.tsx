@@ -24,7 +24,9 @@ export function Swatches<Value extends string>({ label, options, value, onChange
           onPress={() => onChange(option.value)}
           className={`h-12 w-12 rounded-2xl border-2 p-[3px] active:opacity-70 ${option.value === value ? "border-accent" : "border-card"}`}
         >
-          <View className="flex-1 overflow-hidden rounded-xl">{option.picture}</View>
+          <View aria-hidden className="flex-1 overflow-hidden rounded-xl">
+            {option.picture}
+          </View>
           {option.locked && (
             <View className="absolute -bottom-0.5 -right-0.5 rounded-full bg-card p-1">
               <Icon name="lock-closed" size={11} tone="muted" />
