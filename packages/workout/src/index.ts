@@ -12,6 +12,7 @@ export * from "./streak";
 export * from "./totals";
 export * from "./track/outline";
 export * from "./track/pack";
+export * from "./track/pauses";
 export * from "./track/track";
 export * from "./workout";
 export { offsetInZone } from "./time-zone";

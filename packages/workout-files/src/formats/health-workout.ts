@@ -1,4 +1,9 @@
-import type { RoutePoint, WorkoutDraft } from "@route-receipt/workout";
+import {
+  type Pause,
+  pausesBetween,
+  type RoutePoint,
+  type WorkoutDraft,
+} from "@route-receipt/workout";
 
 import { Unreadable } from "../skips";
 import { draftFrom } from "./draft";

@@ -12,7 +12,7 @@ import { createSignal } from "@/src/lib/signal";
 
 import { importHealth, type ImportOptions, type ImportProgress } from "./data/import-health";
 import { saveRoutes, settleRoute } from "./data/import-routes";
-import { hasOtherAppsWorkouts, readNewestWithheld } from "./data/records";
+import { hasOtherAppsWorkouts, readNewestMissing } from "./data/records";
 import { HealthBusyError, mayRead } from "./domain/health-store";
 import { mayPrintOver, type Prompter } from "./domain/printing";
 import { openSampleModule } from "./sample/availability";
@@ -85,7 +85,10 @@ async function keepSampleUp(prompter: Prompter): Promise<void> {
 
 async function bringUpToDate(prompter: Prompter): Promise<SyncState> {
   const outcome = mayRead(await healthStore.readAccess())
-    ? await importHealth(store, healthStore, reporting(prompter))
+    ? await importHealth(store, healthStore, {
+        ...reporting(prompter),
+        looksForUnseenRoutes: prompter === "user",
+      })
     : null;
   healthLooksEmpty.set(outcome !== null && !(await hasOtherAppsWorkouts(store, "health")));
   await keepSampleUp(prompter);
@@ -102,7 +105,7 @@ export function syncHealth(prompter: Prompter): Promise<void> {
 /** Asks for the newest withheld route. If the user allows them all, the import then reads the rest. */
 export function askForRoutes(): Promise<void> {
   return enqueue(async () => {
-    const stored = await readNewestWithheld(store, "health");
+    const stored = await readNewestMissing(store, "withheld");
     const answer = stored && (await healthStore.requestRoute?.(stored.record.recordId));
     if (stored && answer) await saveRoutes(store, [settleRoute(stored, answer, Date.now())]);
     return bringUpToDate("user");

@@ -1,5 +1,5 @@
-import { groupBy, ORIGINS, stableId, WORKOUT_TYPES } from "@route-receipt/workout";
-import { and, desc, eq, gte, lte, type SQL } from "drizzle-orm";
+import { groupBy, ORIGINS, stableId, type Workout, WORKOUT_TYPES } from "@route-receipt/workout";
+import { and, desc, eq, gte, lte, type SQL, sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Store } from "@/db/store";
@@ -8,7 +8,8 @@ import { workouts } from "@/db/tables/workouts";
 import { reportDamage } from "@/src/features/workouts/data/damage";
 import { isAmong } from "@/src/features/workouts/data/rows";
 
-import type { HealthWorkout, Pause } from "../domain/health-store";
+import type { HealthWorkout } from "../domain/health-store";
+import { parseJson } from "../domain/parse-json";
 
 export type StoredRecord = { workoutId: string; arrivedMs: number; record: HealthWorkout };
 export type RoutePlan = { workoutId: string; routeDueMs: number | null; routeWithheld: boolean };
@@ -123,14 +124,6 @@ export function notePage(
   });
 }
 
-function parseRecord(json: string): HealthWorkout | undefined {
-  try {
-    return storedRecord.parse(JSON.parse(json));
-  } catch {
-    return undefined;
-  }
-}
-
 async function selectRecords({ db }: Store, where?: SQL, limit = -1): Promise<StoredRecord[]> {
   const { workoutId, arrivedMs, recordJson } = healthRecords;
   const rows = await db
@@ -141,7 +134,7 @@ async function selectRecords({ db }: Store, where?: SQL, limit = -1): Promise<St
     .orderBy(desc(workouts.startMs))
     .limit(limit);
   return rows.flatMap(({ recordJson: json, ...row }) => {
-    const record = parseRecord(json);
+    const record = parseJson(storedRecord, json);
     if (!record) reportDamage(row.workoutId);
     return record ? [{ ...row, record }] : [];
   });
@@ -152,26 +145,41 @@ export function readDueRoutes(
   store: Store,
   feed: Feed,
   nowMs: number,
-  during?: Pause,
+  during?: Pick<Workout, "startMs" | "endMs">,
 ): Promise<StoredRecord[]> {
   const overlaps =
     during && and(gte(workouts.endMs, during.startMs), lte(workouts.startMs, during.endMs));
   return selectRecords(store, inFeed(feed, lte(healthRecords.routeDueMs, nowMs), overlaps));
 }
 
-const withheld = eq(healthRecords.routeWithheld, true);
+/** Routes that a change of permission could bring out, with no word from the store. */
+const MISSING = {
+  withheld: eq(healthRecords.routeWithheld, true),
+  /** iOS hides routes that it may not share, so these were looked for and not found. */
+  unseen: sql`${healthRecords.routeDueMs} is null
+    and ${healthRecords.recordJson} like '%"route":"unknown"%'
+    and ${healthRecords.workoutId} not in (select workout_id from routes)`,
+};
 
-export async function readNewestWithheld(store: Store, feed: Feed): Promise<StoredRecord | null> {
-  return (await selectRecords(store, inFeed(feed, withheld), 1))[0] ?? null;
+export type Missing = keyof typeof MISSING;
+
+export async function readNewestMissing(
+  store: Store,
+  missing: Missing,
+): Promise<StoredRecord | null> {
+  return (await selectRecords(store, MISSING[missing], 1))[0] ?? null;
 }
 
 export async function countWithheldRoutes({ db }: Store): Promise<number> {
-  return db.$count(healthRecords, withheld);
+  return db.$count(healthRecords, MISSING.withheld);
 }
 
-export function releaseWithheldRoutes(store: Store): Promise<void> {
+export function makeMissingDue(store: Store, missing: Missing): Promise<void> {
   return store.write([], async (db) => {
-    await db.update(healthRecords).set({ routeWithheld: false, routeDueMs: 0 }).where(withheld);
+    await db
+      .update(healthRecords)
+      .set({ routeWithheld: false, routeDueMs: 0 })
+      .where(MISSING[missing]);
   });
 }
 

@@ -1,6 +1,4 @@
-import type { Track, Workout, WorkoutDraft } from "@route-receipt/workout";
-
-export type Pause = { startMs: number; endMs: number };
+import type { Pause, Track, Workout, WorkoutDraft } from "@route-receipt/workout";
 
 export type Grant = "granted" | "denied" | "unasked" | "needsInstall" | "unavailable";
 
@@ -61,6 +59,12 @@ export type HealthStore = {
 export class HealthBusyError extends Error {
   constructor(readonly reason: "locked" | "quota") {
     super(`The health store cannot be read just now: ${reason}`);
+  }
+}
+
+export class WriteRefusedError extends Error {
+  constructor() {
+    super("Writing to the health store is not allowed");
   }
 }
 
