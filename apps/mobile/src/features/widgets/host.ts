@@ -1,0 +1,4 @@
+import type { WidgetHost } from "./widget-host";
+
+/** A browser has no widgets. */
+export const host: WidgetHost | null = null;
