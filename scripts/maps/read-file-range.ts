@@ -1,8 +1,12 @@
 import { open } from "node:fs/promises";
+import { join } from "node:path";
 
 import type { ReadRange } from "@route-receipt/wall/basemap";
 
-export const WORLD_MAP_FILE = "apps/mobile/assets/maps/world.pmtiles";
+export const WORLD_MAP_FILE = join(
+  import.meta.dirname,
+  "../../apps/mobile/assets/maps/world.pmtiles",
+);
 
 export function rangesOfFile(file: string): ReadRange {
   return async (offset, length) => {

@@ -4,7 +4,7 @@ import { type Rect, toScreen, type Viewport, visibleBounds } from "../camera";
 import { type Drawing, rectPath } from "../drawing/marks";
 import type { WallTheme } from "../look";
 import { overlap, type Spread } from "./atlas";
-import { coatsFor, MAP_PALETTES, metresPerPoint, ROUGH_METRES_PER_POINT } from "./style";
+import { MAP_PALETTES, metresPerPoint, passesFor, ROUGH_METRES_PER_POINT } from "./style";
 import { traceShapes } from "./trace-shapes";
 
 /** In steps of a tile's grid. It stays under the tiles' overlap, so their cut corners do not show. */
@@ -40,17 +40,16 @@ function* drawSpread({ schema, tiles }: Spread, viewport: Viewport, theme: WallT
   const backdrop = placed.map(({ tile, viewport }) => rectPath(rectInSight(tile.bounds, viewport)));
   yield { d: backdrop.join(""), fill: colours[schema.backdrop] };
 
-  for (const [layer, coats] of coatsFor(viewport, theme)) {
-    const isArea = coats.some(({ fill }) => fill);
-    const pieces: string[] = [];
-    for (const { tile, viewport } of coats.length > 0 ? placed : []) {
-      const rounding = isWorld ? WORLD_ROUNDING * tile.grain * viewport.scale : 0;
-      for (const d of traceShapes(tile.shapes[layer] ?? [], { viewport, isArea, rounding })) {
-        pieces.push(d);
-        yield { d, ...coats[0] };
+  for (const { layer, shore = [], coat } of passesFor(viewport, theme, isWorld)) {
+    function* trace(part: "shapes" | "shores", isArea: boolean): Generator<string> {
+      for (const { tile, viewport } of placed) {
+        const rounding = isWorld ? WORLD_ROUNDING * tile.grain * viewport.scale : 0;
+        yield* traceShapes(tile[part][layer] ?? [], { viewport, isArea, rounding });
       }
     }
-    for (const coat of coats.slice(1)) for (const d of pieces) yield { d, ...coat };
+    const outlines = [...trace("shores", false)];
+    for (const stroke of shore) for (const d of outlines) yield { d, ...stroke };
+    for (const d of trace("shapes", "fill" in coat)) yield { d, ...coat };
   }
 
   if (isWorld && metresPerPoint(viewport) < ROUGH_METRES_PER_POINT)

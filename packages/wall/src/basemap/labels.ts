@@ -2,14 +2,14 @@ import type { Bounds } from "@route-receipt/workout";
 
 import { type Point, type Rect, toScreen, type Viewport } from "../camera";
 import { lettering, letteringWidth } from "../drawing/lettering";
-import type { Drawing, PathMark } from "../drawing/marks";
+import { circlePath, type Drawing, type PathMark } from "../drawing/marks";
 import type { WallTheme } from "../look";
 import type { Spread } from "./atlas";
-import { FURNITURE_HEIGHT, MAP_PALETTES, metresPerPoint } from "./style";
+import { FURNITURE_HEIGHT, MAP_PALETTES, metresPerPoint, REGIONAL_METRES_PER_POINT } from "./style";
 import type { MapPlace } from "./tile";
 
 /** The rectangle is the text's own, in screen points. */
-export type Label = Rect & { text: string; place: MapPlace };
+export type Label = Rect & { text: string; place: MapPlace; dot: Point | null };
 
 /** Kept clear around a label. It is generous, since the map is a ground for routes and no gazetteer. */
 const CLEARANCE = { x: 20, y: 22 };
@@ -17,6 +17,7 @@ const MARGIN = 6;
 const MIN_LABELLED_WIDTH = 160;
 const POINTS_PER_LABEL = 16_000;
 const DISTRICT_METRES_PER_POINT = 70;
+const DOT_RADIUS = 1.8;
 const HALO_WIDTH = 2.6;
 
 function heightOf({ kind, population }: MapPlace): number {
@@ -75,6 +76,7 @@ export function placeLabels(spreads: readonly Spread[], viewport: Viewport): Lab
   const candidates = placesIn(spreads, viewport)
     .filter((place) => holds(field, toScreen(viewport, place)))
     .sort((a, b) => b.population - a.population);
+  const hasDots = metresPerPoint(viewport) > REGIONAL_METRES_PER_POINT;
   const labels: Label[] = [];
 
   for (const place of candidates) {
@@ -83,12 +85,14 @@ export function placeLabels(spreads: readonly Spread[], viewport: Viewport): Lab
     if (labels.some((label) => crowds(label, { ...middle, width: 0, height: 0 }))) continue;
 
     const text = place.kind === "district" ? place.name.toUpperCase() : place.name;
-    const height = heightOf(place);
+    const height = heightOf(place) - (hasDots ? 2 : 0);
     const width = letteringWidth(text, height);
     // Near a side a label slides inwards, which still leaves it over its place.
     const x = Math.max(field.minX, Math.min(field.maxX - width, middle.x - width / 2));
-    const label = { text, place, x, y: Math.max(field.minY, middle.y - height / 2), width, height };
+    const y = middle.y - (hasDots ? height + 2 * DOT_RADIUS : height / 2);
+    const label = { text, place, dot: hasDots ? middle : null, x, y, width, height };
     if (
+      y >= field.minY &&
       x + width <= field.maxX &&
       !labels.some((other) => other.text === text || crowds(other, label))
     )
@@ -104,6 +108,9 @@ export function haloed(mark: PathMark, theme: WallTheme): PathMark[] {
 }
 
 export function* drawLabels(labels: readonly Label[], theme: WallTheme): Drawing {
-  for (const { text, place, x, y, height } of labels)
-    yield* haloed(lettering(text, MAP_PALETTES[theme][place.kind], { x, y, height }), theme);
+  for (const { text, place, dot, x, y, height } of labels) {
+    const colour = MAP_PALETTES[theme][place.kind];
+    if (dot) yield* haloed({ d: circlePath(dot.x, dot.y, DOT_RADIUS), fill: colour }, theme);
+    yield* haloed(lettering(text, colour, { x, y, height }), theme);
+  }
 }

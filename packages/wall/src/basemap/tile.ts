@@ -24,10 +24,13 @@ export type MapTile = {
   /** The step of the tile's own grid, in world units. */
   grain: number;
   shapes: Partial<Record<Layer, Shape[]>>;
+  /** The outlines of areas, without the edges that cutting them into tiles has added. */
+  shores: Partial<Record<Layer, Shape[]>>;
   places: MapPlace[];
 };
 
 const [POINT, LINE, AREA] = [1, 2, 3];
+const SHORED_LAYERS: readonly Layer[] = ["land", "water", "island"];
 
 export function tileBounds({ z, x, y }: TileAddress): Bounds {
   const side = WORLD_UNITS / 2 ** z;
@@ -36,7 +39,7 @@ export function tileBounds({ z, x, y }: TileAddress): Bounds {
 
 export function decodeTile(bytes: ArrayBuffer, address: TileAddress, schema: Schema): MapTile {
   const bounds = tileBounds(address);
-  const tile: MapTile = { bounds, grain: 0, shapes: {}, places: [] };
+  const tile: MapTile = { bounds, grain: 0, shapes: {}, shores: {}, places: [] };
 
   for (const [name, source] of Object.entries(new VectorTile(new PbfReader(bytes)).layers)) {
     tile.grain = (bounds.maxX - bounds.minX) / source.extent;
@@ -52,8 +55,14 @@ export function decodeTile(bytes: ArrayBuffer, address: TileAddress, schema: Sch
       const layer = (feature.type === AREA ? areaLayerOf : lineLayerOf)(kindOf(feature));
       if (!layer || feature.properties.tunnel || feature.properties.is_tunnel) continue;
       const shapes = (tile.shapes[layer] ??= []);
-      for (const points of feature.loadGeometry())
-        shapes.push(shapeOf(points, tile, feature.type === AREA));
+      for (const points of feature.loadGeometry()) {
+        const shape = shapeOf(points, tile, feature.type === AREA);
+        shapes.push(shape);
+        if (!SHORED_LAYERS.includes(layer)) continue;
+        const shores = (tile.shores[layer] ??= []);
+        for (const run of uncutRuns(points, source.extent))
+          shores.push(run === points ? shape : shapeOf(run, tile, false));
+      }
     }
   }
   return tile;
@@ -61,6 +70,22 @@ export function decodeTile(bytes: ArrayBuffer, address: TileAddress, schema: Sch
 
 function kindOf({ properties }: VectorTileFeature): string {
   return String(properties.kind ?? "");
+}
+
+/** A cut is an edge that runs straight along the tile's side, on or beyond it. */
+function uncutRuns(ring: Point[], extent: number): Point[][] {
+  const runs: Point[][] = [];
+  let first = 0;
+  for (let i = 1; i < ring.length; i++) {
+    const { x, y } = ring[i];
+    const isCut =
+      (x === ring[i - 1].x && (x <= 0 || x >= extent)) ||
+      (y === ring[i - 1].y && (y <= 0 || y >= extent));
+    if (!isCut) continue;
+    runs.push(ring.slice(first, i));
+    first = i;
+  }
+  return first === 0 ? [ring] : [...runs, ring.slice(first)].filter((run) => run.length > 1);
 }
 
 function shapeOf(points: readonly Point[], { bounds, grain }: MapTile, isRing: boolean): Shape {

@@ -1,6 +1,5 @@
-import type { Position } from "@route-receipt/workout";
-
 import type { Store } from "@/db/store";
+import { within } from "@/src/lib/within";
 
 import {
   giveCities,
@@ -10,7 +9,7 @@ import {
   rememberArea,
   type Start,
 } from "./data/areas";
-import { areaAround, type CityName } from "./domain/areas";
+import { areaAround } from "./domain/areas";
 import type { Geocoder } from "./geocoder/geocoder";
 
 export type CityNamer = {
@@ -22,15 +21,6 @@ export type CityNamer = {
 const TIME_OUT_MS = 15_000;
 /** How long answers may pile up before the screens are given them. */
 const SHOW_EVERY_MS = 500;
-
-function askInTime(geocoder: Geocoder, { lat, lon }: Position): Promise<CityName | null> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error("The geocoder did not answer")), TIME_OUT_MS);
-    geocoder({ lat, lon })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
 
 export function createCityNamer(store: Store, geocoder: Geocoder): CityNamer {
   /** A start that keeps failing goes to the back, so that it holds up no other. */
@@ -55,7 +45,8 @@ export function createCityNamer(store: Store, geocoder: Geocoder): CityNamer {
       let area = areaAround(areas, start);
       if (!area && !isWaiting) {
         if (Date.now() - shownMs > SHOW_EVERY_MS) await show();
-        const answer = await askInTime(geocoder, start).catch(() => undefined);
+        const asking = geocoder({ lat: start.lat, lon: start.lon });
+        const answer = await within(TIME_OUT_MS, asking).catch(() => undefined);
         if (answer === undefined) {
           failureCounts.set(keyOf(start), failuresAt(start) + 1);
           isWaiting = true;

@@ -5,12 +5,14 @@ import {
   type Skip,
   type SourceFile,
 } from "@route-receipt/workout-files";
-import { and, eq } from "drizzle-orm";
+import { and, eq, not } from "drizzle-orm";
 
 import type { Store } from "@/db/store";
 import { workouts } from "@/db/tables/workouts";
+import { damagedWorkoutIds } from "@/src/features/workouts/data/damage";
 import { changeWorkoutType, setWorkoutHidden } from "@/src/features/workouts/data/edit-workouts";
 import { readWorkoutsById } from "@/src/features/workouts/data/read-workouts";
+import { isAmong } from "@/src/features/workouts/data/rows";
 import { saveWorkouts } from "@/src/features/workouts/data/save-workouts";
 
 export type ImportProgress = { share: number; foundCount: number };
@@ -35,11 +37,18 @@ type Options = {
 /** Small enough to save without a pause that anyone would notice. */
 const BATCH = { workouts: 200, points: 60_000 } as const;
 
+/** Leaves out damaged workouts, which importing again is meant to repair. */
 async function readRoutedSourceIds({ db }: Store): Promise<Set<string>> {
   const rows = await db
     .select({ sourceId: workouts.sourceId })
     .from(workouts)
-    .where(and(eq(workouts.origin, "file"), eq(workouts.hasRoute, true)));
+    .where(
+      and(
+        eq(workouts.origin, "file"),
+        eq(workouts.hasRoute, true),
+        not(isAmong(workouts.id, damagedWorkoutIds.get())),
+      ),
+    );
   return new Set(rows.map(({ sourceId }) => sourceId));
 }
 
