@@ -1,3 +1,6 @@
+// The system also starts the app with no screen, so this cannot wait for React.
+import "@/src/features/widgets/start";
+
 import { registerRootComponent } from "expo";
 
 import { App } from "@/app/app";

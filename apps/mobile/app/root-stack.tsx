@@ -12,6 +12,7 @@ import { LicencesScreen } from "./screens/licences";
 import { PaywallScreen } from "./screens/paywall";
 import { ReceiptScreen } from "./screens/receipt";
 import { StreetMapsScreen } from "./screens/street-maps";
+import { WidgetsScreen } from "./screens/widgets";
 import { ZonesScreen } from "./screens/zones";
 import { Services } from "./services";
 import { Tabs } from "./tabs";
@@ -48,6 +49,7 @@ export function RootStack() {
           options={({ route }) => ({ animation: route.params.print ? "fade" : "default" })}
         />
         <Stack.Screen name="StreetMaps" component={StreetMapsScreen} />
+        <Stack.Screen name="Widgets" component={WidgetsScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen
           name="Paywall"

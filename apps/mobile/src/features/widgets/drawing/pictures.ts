@@ -58,7 +58,7 @@ export function drawSketches(
 
     const side = Math.min(cell.width, cell.height);
     const strokeWidth = clamp(0.7 + side / 55, 1, 2.2);
-    const inset = sketches.length > 1 ? clamp(side / 10, 2, 5) : strokeWidth;
+    const inset = sketches.length > 1 ? clamp(side / 10, 2, 5) : 3;
     const box = {
       x: cell.x + inset,
       y: cell.y + inset,

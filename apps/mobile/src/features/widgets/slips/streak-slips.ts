@@ -33,9 +33,12 @@ function stamps({ recent }: Streak, size: number): Piece {
 }
 
 function small(streak: Streak): Face {
+  const words = t("slip.dayStreak")
+    .split(" ")
+    .map((word) => text(word, 14, { bold: true }));
   const count = row(
-    [headline(printNumber(streak.streakDays), 56, 80), text(daysOf(streak), 14, { bold: true })],
-    { gap: 4, align: "end" },
+    [headline(printNumber(streak.streakDays), 50, 66), column(words, { gap: 4, align: "start" })],
+    { gap: 5, align: "end" },
   );
   const today = row(
     [
@@ -56,7 +59,7 @@ function circular(streak: Streak): Face {
     surface: "disc",
     ring: streak.isTodayDone ? "done" : "due",
     content: centred(
-      [headline(printNumber(streak.streakDays), 34, 48), text(daysOf(streak), 12, { bold: true })],
+      [headline(printNumber(streak.streakDays), 34, 44), text(daysOf(streak), 12, { bold: true })],
       4,
     ),
   };

@@ -50,6 +50,8 @@ function totalLine({ totals, units }: Tally, size: number, width: number): Piece
 function small(tally: Tally): Piece {
   const { totals, lastWeekTotals, units } = tally;
   const { count } = totals;
+  const { unit } = totalFigure(lastWeekTotals, units);
+  const lastWeek = `${t("slip.lastWeek")} ${printBriefly(lastWeekTotals, units)} ${unit}`;
   const title = row([
     text(t("names.ThisWeek"), 14, BOLD),
     SPACE,
@@ -59,11 +61,7 @@ function small(tally: Tally): Piece {
     count > 0
       ? picture(routesOrMarks(sketchesOf(tally), 15), { width: 136, height: 72 })
       : centred(
-          [
-            text(period.noSale, 24),
-            lastWeekTotals.count > 0 &&
-              text(`${t("slip.lastWeek")} ${printBriefly(lastWeekTotals, units)}`, 12, FAINT),
-          ],
+          [text(period.noSale, 24), lastWeekTotals.count > 0 && text(lastWeek.trim(), 12, FAINT)],
           6,
         );
   return column([title, routes, totalLine(tally, 32, 94)], { gap: 7, align: "start" });
@@ -143,7 +141,7 @@ function dayLine(
       isActive && text(printClock(totals.activeSeconds), 12, { tone: isToday ? tone : "faint" }),
       text(distance.padStart(width), 14, { tone }),
     ],
-    { gap: 6, inset: 3, align: "end", banded: isToday },
+    { gap: 9, inset: 3, align: "end", banded: isToday },
   );
 }
 

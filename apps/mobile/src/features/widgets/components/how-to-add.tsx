@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { Platform, View } from "react-native";
+
+import { Button } from "@/src/components/button";
+import { Card } from "@/src/components/card";
+import { Label } from "@/src/components/label";
+import { showToast } from "@/src/lib/toast";
+
+import { host } from "../host";
+import type { WidgetName } from "../slips/families";
+
+/** Only where the launcher can be asked to place a widget. */
+export function PinButton({ name }: { name: WidgetName }) {
+  const { t } = useTranslation("widgets");
+  const offerToPin = host?.offerToPin;
+  if (!offerToPin) return null;
+
+  const pin = async () =>
+    (await offerToPin(name).catch(() => false)) || showToast(t("page.cannotPin"));
+  return <Button look="secondary" icon="add" label={t("page.pin")} onPress={pin} />;
+}
+
+export function HowToAdd() {
+  const { t } = useTranslation("widgets");
+  const places =
+    Platform.OS === "android" ? (["android"] as const) : (["homeScreen", "lockScreen"] as const);
+  return places.map((place) => (
+    <Card key={place} className="gap-2">
+      <Label role="heading" size="strong">
+        {t(place === "android" ? "page.pin" : `page.${place}`)}
+      </Label>
+      {t(`page.steps.${place}`, { returnObjects: true }).map((step, index) => (
+        <View key={step} className="flex-row gap-2">
+          <Label size="small" tone="muted">{`${index + 1}.`}</Label>
+          <Label size="small" className="flex-1">
+            {step}
+          </Label>
+        </View>
+      ))}
+    </Card>
+  ));
+}
