@@ -31,6 +31,31 @@ CREATE TABLE `health_records` (
 );
 --> statement-breakpoint
 CREATE INDEX `health_records_by_route_due` ON `health_records` (`feed`,`route_due_ms`);--> statement-breakpoint
+CREATE TABLE `fixes` (
+	`recording_id` text NOT NULL,
+	`time_ms` integer NOT NULL,
+	`lap` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`alt_m` real,
+	`accuracy_m` real NOT NULL,
+	PRIMARY KEY(`recording_id`, `time_ms`),
+	FOREIGN KEY (`recording_id`) REFERENCES `recordings`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `recordings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`state` text NOT NULL,
+	`start_ms` integer NOT NULL,
+	`utc_offset_minutes` integer NOT NULL,
+	`clock_offset_ms` integer NOT NULL,
+	`pauses_json` text NOT NULL,
+	`stopped_ms` integer,
+	`last_seen_ms` integer NOT NULL,
+	`interrupted` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`name` text PRIMARY KEY NOT NULL,
 	`value_json` text NOT NULL

@@ -9,4 +9,4 @@ import m0000 from './0000_first_release.sql';
       m0000
     }
   }
-  // schema 14ada14d
+  // schema fec019c1
