@@ -1,4 +1,5 @@
-import { MAY_MORNING_MS } from "@route-receipt/workout/testing";
+import { tinyPack } from "@route-receipt/wall/tiny-pack";
+import { LISBON, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 
 import { exportedBy } from "./support/exports";
 import { readHealthStore, seedHealthStore, waitForImport } from "./support/health";
@@ -131,6 +132,13 @@ test("erasing asks first, then removes all but the purchase and the health store
   await button(page, "Back").click();
   await page.getByRole("tab", { name: "Profile" }).click();
   await radio(page, "Miles").click();
+  await page.getByRole("button", { name: "Street maps" }).click();
+  const choosing = page.waitForEvent("filechooser");
+  await button(page, "Load a street pack").click();
+  const buffer = Buffer.from(tinyPack(LISBON));
+  await (await choosing).setFiles({ name: "Lisbon.pmtiles", mimeType: "", buffer });
+  await button(page, "Remove Lisbon").waitFor();
+  await button(page, "Back").click();
   await page.getByRole("button", { name: "Erase the app's data" }).click();
   await button(page, "Cancel").click();
   await expect(page.getByRole("button", { name: /Privacy zones.*1 zone/ })).toBeVisible();
@@ -144,4 +152,6 @@ test("erasing asks first, then removes all but the purchase and the health store
   await expect(radio(page, "Kilometres")).toBeChecked();
   await expect(page.getByText("Pro · Lifetime")).toBeVisible();
   expect(await readHealthStore(page)).toHaveLength(1);
+  await page.getByRole("button", { name: "Street maps" }).click();
+  await expect(page.getByText("No street packs")).toBeVisible();
 });
