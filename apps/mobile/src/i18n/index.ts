@@ -7,11 +7,13 @@ import { healthStrings } from "@/src/features/health/strings";
 import { homeStrings } from "@/src/features/home/strings";
 import { mapStrings } from "@/src/features/map/strings";
 import { notificationStrings } from "@/src/features/notifications/strings";
+import { onboardingStrings } from "@/src/features/onboarding/strings";
 import { permissionStrings } from "@/src/features/permissions/strings";
 import { privacyStrings } from "@/src/features/privacy/strings";
 import { proStrings } from "@/src/features/pro/strings";
 import { profileStrings } from "@/src/features/profile/strings";
 import { receiptStrings } from "@/src/features/receipts/strings";
+import { recorderStrings } from "@/src/features/recorder/strings";
 import { summaryStrings } from "@/src/features/summaries/strings";
 import { wallStrings } from "@/src/features/wall/strings";
 import { widgetStrings } from "@/src/features/widgets/strings";
@@ -26,6 +28,7 @@ const english = {
   privacy: privacyStrings,
   pro: proStrings,
   home: homeStrings,
+  onboarding: onboardingStrings,
   paper: receiptWording,
   receipts: receiptStrings,
   summaries: summaryStrings,
@@ -35,6 +38,7 @@ const english = {
   notifications: notificationStrings,
   permissions: permissionStrings,
   map: mapStrings,
+  recorder: recorderStrings,
 };
 
 declare module "i18next" {

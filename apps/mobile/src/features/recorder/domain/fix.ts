@@ -2,6 +2,9 @@ import type { Position } from "@route-receipt/workout";
 
 export type Fix = Position & { timeMs: number; altM: number | null; accuracyM: number };
 
+/** `lap` counts the pauses before it. */
+export type KeptFix = Fix & { lap: number };
+
 const WORST_ACCURACY_M = 50;
 const FAIR_ACCURACY_M = 20;
 const SIGNAL_LOST_MS = 15_000;
@@ -22,7 +25,7 @@ export function receptionOf(latest: Fix | null, nowMs: number): Reception {
   return latest.accuracyM > FAIR_ACCURACY_M ? "fair" : "good";
 }
 
-export type Retime = (batch: readonly Fix[], wallMs: number, sessionMs: number) => Fix[];
+type Retime = (batch: readonly Fix[], wallMs: number, sessionMs: number) => Fix[];
 
 /**
  * Sorts each batch and moves it to the session's clock. Some receivers stamp fixes with satellite

@@ -1,9 +1,7 @@
-import { isRouteType, type WorkoutType } from "@route-receipt/workout";
+import { isRouteType, type Pause, type WorkoutType } from "@route-receipt/workout";
 
 /** The recorder is idle when no session is recording, paused or saving. */
 export const SESSION_STATES = ["recording", "paused", "saving", "done", "failed"] as const;
-
-export type Pause = { startMs: number; endMs: number };
 
 /** Its times are on the session's own clock, which starts as the wall clock and never jumps. */
 export type Session = {
@@ -24,7 +22,7 @@ export type Session = {
   interrupted: boolean;
 };
 
-export type SessionEvent = "tick" | "pause" | "resume" | "interrupt" | "end" | "succeed" | "fail";
+type SessionEvent = "tick" | "pause" | "resume" | "interrupt" | "end" | "succeed" | "fail";
 
 /** One reading of both clocks. Uptime counts through sleep, and nobody can set it. */
 export type Instant = { wallMs: number; uptimeMs: number };

@@ -9,10 +9,10 @@ import {
 const POINTS_IN_A_PIECE = 300;
 
 /** The route so far. */
-export type Trail = {
+type Trail = {
   add(point: RoutePoint, opensSegment: boolean): void;
-  pointCount(): number;
-  track(): Track;
+  /** With one more point at its end, if one is given. */
+  track(tail: RoutePoint | null): Track;
   /** The route in pieces. Only the last is worked out again, however long the workout is. */
   outlines(): Outline[];
 };
@@ -20,7 +20,6 @@ export type Trail = {
 export function createTrail(): Trail {
   const segments: RoutePoint[][] = [];
   const pieces: { points: RoutePoint[]; outline?: Outline }[] = [];
-  let pointCount = 0;
 
   return {
     add(point, opensSegment) {
@@ -31,10 +30,11 @@ export function createTrail(): Trail {
       piece.points.push(point);
       piece.outline = undefined;
       segment.push(point);
-      pointCount++;
     },
-    pointCount: () => pointCount,
-    track: () => trackFromSegments(segments),
+    track: (tail) =>
+      trackFromSegments(
+        segments.map((points) => (tail && points === segments.at(-1) ? [...points, tail] : points)),
+      ),
     outlines: () =>
       pieces
         .filter(({ points }) => points.length > 1)

@@ -1,0 +1,54 @@
+import { eq, ne } from "drizzle-orm";
+import { z } from "zod";
+
+import type { Store } from "@/db/store";
+import { fixes, recordings } from "@/db/tables/recorder";
+import { inBatches } from "@/src/lib/batches";
+
+import type { KeptFix } from "../domain/fix";
+import { type Session, SESSION_STATES } from "../domain/session";
+
+const FIXES_AT_ONCE = 100;
+
+const stateSchema = z.enum(SESSION_STATES);
+const pausesSchema = z.array(z.object({ startMs: z.number(), endMs: z.number() }));
+
+/** Oldest first. */
+export async function readUnfinished({ db }: Store): Promise<Session[]> {
+  const rows = await db
+    .select()
+    .from(recordings)
+    .where(ne(recordings.state, "done"))
+    .orderBy(recordings.startMs);
+  return rows.map(({ state, pausesJson, ...row }) => ({
+    ...row,
+    state: stateSchema.parse(state),
+    pauses: pausesSchema.parse(JSON.parse(pausesJson)),
+  }));
+}
+
+export function readFixes({ db }: Store, sessionId: string): Promise<KeptFix[]> {
+  return db.select().from(fixes).where(eq(fixes.recordingId, sessionId)).orderBy(fixes.timeMs);
+}
+
+/** One transaction. Once a session is done or failed its workout holds the route, and its fixes go. */
+export function writeSession(
+  store: Store,
+  { pauses, ...session }: Session,
+  newFixes: readonly KeptFix[] = [],
+): Promise<void> {
+  const row = { ...session, pausesJson: JSON.stringify(pauses) };
+  return store.write([], async (db) => {
+    await db.insert(recordings).values(row).onConflictDoUpdate({ target: recordings.id, set: row });
+    for (const batch of inBatches(newFixes, FIXES_AT_ONCE))
+      await db.insert(fixes).values(batch.map((fix) => ({ ...fix, recordingId: row.id })));
+    if (row.state === "done" || row.state === "failed")
+      await db.delete(fixes).where(eq(fixes.recordingId, row.id));
+  });
+}
+
+export function deleteSession(store: Store, sessionId: string): Promise<void> {
+  return store.write([], async (db) => {
+    await db.delete(recordings).where(eq(recordings.id, sessionId));
+  });
+}
