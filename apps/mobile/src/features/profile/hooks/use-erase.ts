@@ -1,10 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { store } from "@/db";
 import { importRun } from "@/src/features/file-import/import-run";
 import { ask } from "@/src/lib/ask";
 import { showToast } from "@/src/lib/toast";
 
+import { isRecording } from "../data/is-recording";
 import { eraseEverything } from "../erase";
 
 export function useErase() {
@@ -12,7 +14,8 @@ export function useErase() {
   const { mutate, isPending } = useMutation({ mutationFn: eraseEverything });
 
   async function askToErase() {
-    if (importRun.get().stage === "reading") return showToast(t("erase.busy"));
+    if (importRun.get().stage === "reading" || (await isRecording(store)))
+      return showToast(t("erase.busy"));
     const answer = await ask({
       title: t("erase.title"),
       message: t("erase.message"),
