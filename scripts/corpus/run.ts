@@ -2,11 +2,12 @@ import { existsSync } from "node:fs";
 import { join, resolve } from "node:path";
 
 import { checkHistories } from "./history";
+import { checkRecorder } from "./recorder";
 import type { Step } from "./step";
 import { checkStreetPacks } from "./street-packs";
 import { checkWorkoutFiles } from "./workout-files";
 
-const STEPS: Step[] = [checkWorkoutFiles, checkHistories, checkStreetPacks];
+const STEPS: Step[] = [checkWorkoutFiles, checkHistories, checkStreetPacks, checkRecorder];
 
 const [path] = process.argv.slice(2);
 const folder = resolve(process.env.INIT_CWD ?? ".", path ?? "");
