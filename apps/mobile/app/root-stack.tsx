@@ -3,12 +3,14 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 
 import { useTheme } from "@/src/components/theme/theme-scope";
+import { useWasOnboarded } from "@/src/features/onboarding/use-onboarding";
 import { navigator, type StackRoutes } from "@/src/lib/routes";
 
 import { linking } from "./linking";
 import { guardScreen } from "./screen-guard";
 import { ImportScreen } from "./screens/import";
 import { LicencesScreen } from "./screens/licences";
+import { OnboardingScreen } from "./screens/onboarding";
 import { PaywallScreen } from "./screens/paywall";
 import { ReceiptScreen } from "./screens/receipt";
 import { StreetMapsScreen } from "./screens/street-maps";
@@ -21,6 +23,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootStack() {
   const { scheme, colours } = useTheme();
+  const wasOnboarded = useWasOnboarded();
   const [isReady, setReady] = useState(false);
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
   const colors = {
@@ -40,7 +43,11 @@ export function RootStack() {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={wasOnboarded ? "Tabs" : "Onboarding"}
+        screenLayout={guardScreen}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen
           name="Receipt"
@@ -50,6 +57,7 @@ export function RootStack() {
         />
         <Stack.Screen name="StreetMaps" component={StreetMapsScreen} />
         <Stack.Screen name="Widgets" component={WidgetsScreen} />
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen
           name="Paywall"
