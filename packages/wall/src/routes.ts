@@ -73,11 +73,25 @@ export function tallyCities(routes: readonly WallRoute[]): CityTally[] {
   );
 }
 
-/** A name as people type it: "Tromsø", "TROMSØ" and "São Paulo", "sao paulo" come out alike. */
+/** Letters that Unicode does not split into a plain one and a mark. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ð: "d",
+  ħ: "h",
+  ı: "i",
+  æ: "ae",
+  œ: "oe",
+  ß: "ss",
+};
+
+/** A name as people type it: "Tromsø", "TROMSO" and "São Paulo", "sao paulo" come out alike. */
 export function foldName(name: string): string {
   return name
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase()
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .trim();
 }
