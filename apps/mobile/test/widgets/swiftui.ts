@@ -112,7 +112,9 @@ export function paintTree(tree: WidgetNode, size: Size, findPicture: FindPicture
 
   function textView(text: string, { family, fontSize, colour }: Style): View {
     const { advance, ascent, lineHeight } = family ? TILL_METRICS : SYSTEM_METRICS;
-    const face = family ? `font-family="${family}"` : `font-family="sans-serif" font-weight="600"`;
+    const face = family
+      ? `font-family="${family}"`
+      : `font-family="Helvetica, Arial, Liberation Sans, sans-serif" font-weight="600"`;
     return {
       size: () => ({ width: text.length * advance * fontSize, height: lineHeight * fontSize }),
       paint(box) {
