@@ -3,13 +3,15 @@ import {
   judgeStep,
   metresBetween,
   type Position,
+  type Outline,
   type Step,
+  type Track,
   type WorkoutType,
   wrapLon,
 } from "@route-receipt/workout";
 
 import type { Fix } from "./fix";
-import { createTrail, type Trail } from "./trail";
+import { createTrail } from "./trail";
 
 /** How far from the last point a fix must be to count: a floor, and a multiple of its accuracy. */
 const REACH = {
@@ -19,18 +21,22 @@ const REACH = {
 /** Slower than this over a step is standing, whatever the type. */
 const STANDING_SPEED = 0.6;
 const SMOOTHING_MS = 3000;
+/** Fixes that travel this much further than their mean are zigzagging, and the mean is the truth. */
+const ZIGZAG_RATIO = 1.4;
 /** A stop is marked this often, so that its time falls in the right split. */
 const STANDING_MARK_MS = 30_000;
 /** This many fixes that agree with each other outvote the route so far. */
 const TRUSTED_STRAYS = 4;
-const PACE_MEMORY_MS = 20_000;
+const MEMORY_MS = 20_000;
 const PACE_LOST_MS = 15_000;
 
 export type Odometer = {
-  trail: Trail;
   /** Fixes come in order of time. No distance is counted from one lap to the next. */
   add(fix: Fix, lap: number): void;
+  /** Never goes down. */
   distanceM(): number;
+  track(): Track;
+  outlines(): Outline[];
   /** The last twenty seconds or so, or null at a standstill. */
   recentEffort(nowMs: number): Effort | null;
 };
@@ -45,6 +51,7 @@ type Segment = {
   mean: Position;
   meanAtStep: Position;
   /** Sums in which older steps count for less and less. */
+  travel: { fixesM: number; meanM: number };
   recent: { metres: number; ms: number } | null;
 };
 
@@ -55,9 +62,20 @@ function towards(from: Position, to: Position, share: number): Position {
   };
 }
 
+function smooth(segment: Segment, fix: Fix): void {
+  const { lastFix, mean, travel } = segment;
+  const elapsedMs = fix.timeMs - lastFix.timeMs;
+  const fade = Math.exp(-elapsedMs / MEMORY_MS);
+  segment.lastFix = fix;
+  segment.mean = towards(mean, fix, 1 - Math.exp(-elapsedMs / SMOOTHING_MS));
+  travel.fixesM = travel.fixesM * fade + metresBetween(lastFix, fix);
+  travel.meanM = travel.meanM * fade + metresBetween(mean, segment.mean);
+}
+
 /** Turns fixes into a route and its length. The same fixes always give the same result. */
 export function createOdometer(type: WorkoutType): Odometer {
   const trail = createTrail();
+  let steppedM = 0;
   let distanceM = 0;
   let open: Segment | null = null;
   let strays: Fix[] = [];
@@ -65,9 +83,22 @@ export function createOdometer(type: WorkoutType): Odometer {
   const judge = (from: Fix, to: Fix): Step =>
     judgeStep(type, metresBetween(from, to), to.timeMs - from.timeMs);
 
+  /** On the move, the last fix is part of the route even if it is too near to make a step yet. */
+  const tail = (): Fix | null =>
+    open?.recent && open.lastFix.timeMs > open.tip.timeMs ? open.lastFix : null;
+
   function openSegment(fix: Fix, lap: number): void {
-    const movedAtMs = fix.timeMs;
-    open = { lap, lastFix: fix, tip: fix, movedAtMs, mean: fix, meanAtStep: fix, recent: null };
+    if (open && tail()) step(open, open.lastFix);
+    open = {
+      lap,
+      lastFix: fix,
+      tip: fix,
+      movedAtMs: fix.timeMs,
+      mean: fix,
+      meanAtStep: fix,
+      travel: { fixesM: 0, meanM: 0 },
+      recent: null,
+    };
     trail.add(fix, true);
   }
 
@@ -83,9 +114,9 @@ export function createOdometer(type: WorkoutType): Odometer {
   function step(segment: Segment, fix: Fix): void {
     const metres = metresBetween(segment.tip, fix);
     const ms = fix.timeMs - segment.movedAtMs;
-    const fade = Math.exp(-ms / PACE_MEMORY_MS);
+    const fade = Math.exp(-ms / MEMORY_MS);
     const { recent } = segment;
-    distanceM += metres;
+    steppedM += metres;
     // The first step after a stop includes the stop, which is no part of the pace.
     segment.recent = recent
       ? { metres: recent.metres * fade + metres, ms: recent.ms * fade + ms }
@@ -99,15 +130,18 @@ export function createOdometer(type: WorkoutType): Odometer {
   function follow(segment: Segment, fix: Fix): void {
     const reachM = ({ metres, accuracies }: (typeof REACH)[keyof typeof REACH]): number =>
       Math.max(metres, accuracies * Math.max(fix.accuracyM, segment.tip.accuracyM));
-    const sinceFixMs = fix.timeMs - segment.lastFix.timeMs;
     const stillSeconds = (segment.lastFix.timeMs - segment.movedAtMs) / 1000;
-    segment.mean = towards(segment.mean, fix, 1 - Math.exp(-sinceFixMs / SMOOTHING_MS));
-    segment.lastFix = fix;
+    smooth(segment, fix);
     if (stillSeconds * STANDING_SPEED > reachM(REACH.moving)) segment.recent = null;
 
     const reach = segment.recent ? REACH.moving : REACH.standing;
-    if (metresBetween(segment.meanAtStep, segment.mean) >= reachM(reach)) step(segment, fix);
-    else if (fix.timeMs - segment.tip.timeMs >= STANDING_MARK_MS) {
+    if (metresBetween(segment.meanAtStep, segment.mean) >= reachM(reach)) {
+      const { mean, travel } = segment;
+      // At speed the mean falls behind, which is no zigzag.
+      const isZigzag =
+        travel.fixesM > ZIGZAG_RATIO * travel.meanM && metresBetween(mean, fix) < 4 * fix.accuracyM;
+      step(segment, isZigzag ? { ...fix, lat: mean.lat, lon: mean.lon } : fix);
+    } else if (fix.timeMs - segment.tip.timeMs >= STANDING_MARK_MS) {
       segment.tip = { ...segment.tip, timeMs: fix.timeMs };
       trail.add(segment.tip, false);
     }
@@ -126,8 +160,13 @@ export function createOdometer(type: WorkoutType): Odometer {
   }
 
   return {
-    trail,
-    add,
+    add(fix, lap) {
+      add(fix, lap);
+      const tailM = open && tail() ? metresBetween(open.tip, open.lastFix) : 0;
+      distanceM = Math.max(distanceM, steppedM + tailM);
+    },
+    track: () => trail.track(tail()),
+    outlines: trail.outlines,
     distanceM: () => distanceM,
     recentEffort: (nowMs) =>
       open?.recent && nowMs - open.lastFix.timeMs < PACE_LOST_MS

@@ -1,0 +1,2 @@
+/** A browser reaches the Recorder by its address alone. */
+export function useEntryPoints(): void {}
