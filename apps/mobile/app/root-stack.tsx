@@ -13,6 +13,7 @@ import { LicencesScreen } from "./screens/licences";
 import { OnboardingScreen } from "./screens/onboarding";
 import { PaywallScreen } from "./screens/paywall";
 import { ReceiptScreen } from "./screens/receipt";
+import { RecorderScreen } from "./screens/recorder";
 import { StreetMapsScreen } from "./screens/street-maps";
 import { WidgetsScreen } from "./screens/widgets";
 import { ZonesScreen } from "./screens/zones";
@@ -55,6 +56,7 @@ export function RootStack() {
           getId={({ params }) => params.workoutId}
           options={({ route }) => ({ animation: route.params.print ? "fade" : "default" })}
         />
+        <Stack.Screen name="Recorder" component={RecorderScreen} />
         <Stack.Screen name="StreetMaps" component={StreetMapsScreen} />
         <Stack.Screen name="Widgets" component={WidgetsScreen} />
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />

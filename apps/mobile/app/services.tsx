@@ -8,6 +8,9 @@ import { refreshAccess } from "@/src/features/permissions/requests";
 import { useEntitlementWatch } from "@/src/features/pro/hooks/use-entitlement-watch";
 import { useTabIcon } from "@/src/features/profile/hooks/use-app-icon";
 import { CaptureStage } from "@/src/features/receipts/export/capture";
+import { LiveFrame } from "@/src/features/recorder/components/live-frame";
+import { useRecoveryOffer } from "@/src/features/recorder/hooks/use-recovery-offer";
+import { useEntryPoints } from "@/src/features/recorder/lock-screen/use-entry-points";
 import { emptyOutbox } from "@/src/features/sharing/hand-over";
 import { useOnForeground } from "@/src/lib/use-on-foreground";
 
@@ -19,11 +22,14 @@ export function Services() {
   useEffect(() => openDayOnTap(), []);
   useEntitlementWatch();
   useTabIcon();
+  useEntryPoints();
+  useRecoveryOffer();
   return (
     <>
       <HealthService />
       <DropTarget />
       <CaptureStage />
+      <LiveFrame />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { useRefreshHealth } from "@/src/features/health/hooks/use-refresh-health
 import { DamageNotice } from "@/src/features/home/components/damage-notice";
 import { DateStrip } from "@/src/features/home/components/date-strip";
 import { DayReceipts } from "@/src/features/home/components/day-receipts";
+import { RecordCard } from "@/src/features/recorder/components/record-card";
 import { useStreak } from "@/src/features/workouts/hooks/use-workouts";
 import type { TabRoutes } from "@/src/lib/routes";
 import { useToday } from "@/src/lib/use-today";
@@ -55,7 +56,9 @@ export function HomeScreen({ route, navigation }: Props) {
         <DamageNotice />
         <DayReceipts {...choice} />
       </ScreenBody>
-      <View className="w-full max-w-column self-center px-4 pb-3 pt-2">{null}</View>
+      <View className="w-full max-w-column self-center px-4 pb-3 pt-2">
+        <RecordCard />
+      </View>
     </Screen>
   );
 }

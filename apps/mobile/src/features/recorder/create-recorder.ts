@@ -14,14 +14,22 @@ import { createSignal, type Signal } from "@/src/lib/signal";
 import { readWorkoutOf, saveLocally, sendToHealth } from "./data/finish";
 import { type Journal, openJournal } from "./data/journal";
 import { deleteSession, readFixes, readUnfinished, writeSession } from "./data/recordings";
-import type { Clock, Gps, LockScreen } from "./domain/devices";
 import type { Fix } from "./domain/fix";
 import { applyPresses, recover } from "./domain/recovery";
-import { advance, beginSession, isUnderWay, type Session, sessionTime } from "./domain/session";
+import {
+  advance,
+  beginSession,
+  type Instant,
+  isUnderWay,
+  type Session,
+  sessionTime,
+} from "./domain/session";
+import type { Gps } from "./gps/gps-type";
+import type { LockScreen } from "./lock-screen/types";
 
-export type Surroundings = {
+type Surroundings = {
   store: Store;
-  clock: Clock;
+  clock(): Instant;
   gps: Pick<Gps, "start" | "stop">;
   lockScreen: Pick<LockScreen, "takePresses">;
   health: Pick<HealthStore, "saveWorkout">;

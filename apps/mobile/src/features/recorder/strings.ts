@@ -21,7 +21,12 @@ export const recorderStrings = {
     fair: "GPS fair",
     good: "GPS good",
   },
-  end: { title: "End this workout?", confirm: "End", carryOn: "Keep going" },
+  end: {
+    title: "End this workout?",
+    hint: "Or activate it, and confirm.",
+    confirm: "End",
+    carryOn: "Keep going",
+  },
   short: {
     title: "Discard this short workout?",
     underDistance: "It's under a minute or under 50 metres.",

@@ -1,4 +1,4 @@
-import { eq, ne } from "drizzle-orm";
+import { desc, eq, ne } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Store } from "@/db/store";
@@ -51,4 +51,9 @@ export function deleteSession(store: Store, sessionId: string): Promise<void> {
   return store.write([], async (db) => {
     await db.delete(recordings).where(eq(recordings.id, sessionId));
   });
+}
+
+export async function readLastType({ db }: Store): Promise<Session["type"] | null> {
+  const [last] = await db.select().from(recordings).orderBy(desc(recordings.startMs)).limit(1);
+  return last?.type ?? null;
 }
