@@ -14,7 +14,7 @@ import {
   remoteness,
   unpackCell,
 } from "./place-list";
-import places from "./places.json";
+import places from "./places.json" with { type: "json" };
 
 export type City = Position & {
   /** Differs between two cities of one name. */
