@@ -21,7 +21,7 @@ export const healthStrings = {
   },
   sample: {
     title: "Sample history",
-    message: "Made up. Your own workouts replace it.",
+    message: "Your own workouts replace it.",
     remove: "Remove",
     add: "Load the sample history",
   },
