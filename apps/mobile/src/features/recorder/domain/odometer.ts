@@ -16,7 +16,7 @@ import { createTrail } from "./trail";
 /** How far from the last point a fix must be to count: a floor, and a multiple of its accuracy. */
 const REACH = {
   moving: { metres: 5, accuracies: 1 },
-  standing: { metres: 15, accuracies: 3 },
+  standing: { metres: 20, accuracies: 4 },
 } as const;
 /** Slower than this over a step is standing, whatever the type. */
 const STANDING_SPEED = 0.6;
@@ -50,6 +50,8 @@ type Segment = {
   /** A running mean of the fixes, and where it was at the last step. Jitter barely moves it. */
   mean: Position;
   meanAtStep: Position;
+  /** The last fixes of a standstill. If it turns out to be over, they were the way out of it. */
+  departure: Fix[];
   /** Sums in which older steps count for less and less. */
   travel: { fixesM: number; meanM: number };
   recent: { metres: number; ms: number } | null;
@@ -96,6 +98,7 @@ export function createOdometer(type: WorkoutType): Odometer {
       movedAtMs: fix.timeMs,
       mean: fix,
       meanAtStep: fix,
+      departure: [],
       travel: { fixesM: 0, meanM: 0 },
       recent: null,
     };
@@ -140,8 +143,19 @@ export function createOdometer(type: WorkoutType): Odometer {
       // At speed the mean falls behind, which is no zigzag.
       const isZigzag =
         travel.fixesM > ZIGZAG_RATIO * travel.meanM && metresBetween(mean, fix) < 4 * fix.accuracyM;
+      for (const earlier of isZigzag ? [] : segment.departure) {
+        const isStep = metresBetween(segment.tip, earlier) >= reachM(REACH.moving);
+        if (isStep && earlier.timeMs > segment.tip.timeMs) step(segment, earlier);
+      }
+      segment.departure = [];
       step(segment, isZigzag ? { ...fix, lat: mean.lat, lon: mean.lon } : fix);
-    } else if (fix.timeMs - segment.tip.timeMs >= STANDING_MARK_MS) {
+    } else linger(segment, fix);
+  }
+
+  function linger(segment: Segment, fix: Fix): void {
+    const isFresh = ({ timeMs }: Fix): boolean => fix.timeMs - timeMs < MEMORY_MS;
+    if (!segment.recent) segment.departure = [...segment.departure.filter(isFresh), fix];
+    if (fix.timeMs - segment.tip.timeMs >= STANDING_MARK_MS) {
       segment.tip = { ...segment.tip, timeMs: fix.timeMs };
       trail.add(segment.tip, false);
     }

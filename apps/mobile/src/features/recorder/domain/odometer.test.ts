@@ -1,0 +1,111 @@
+import { displace, seededRandom, settleWorkout, tempoOf } from "@route-receipt/workout";
+import { describe, expect, test } from "vitest";
+
+import { createOdometer } from "./odometer";
+
+const START_MS = Date.UTC(2026, 4, 3, 6, 30);
+const ORIGIN = { lat: 41.39, lon: 2.17 };
+const SEEDS = Array.from({ length: 30 }, (_, index) => `seed ${index}`);
+
+const fixAt = (seconds: number, eastM: number, northM = 0) => ({
+  ...displace(ORIGIN, eastM, northM),
+  timeMs: START_MS + seconds * 1000,
+  altM: null,
+  accuracyM: 5,
+});
+
+/** An error of 3 m along one axis. It takes `memorySeconds` to forget itself: 0 is jitter, and more is drift. */
+function noise(seed: string, memorySeconds: number) {
+  const random = seededRandom(seed);
+  const normal = () =>
+    3 * Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
+  const kept = Math.exp(-1 / memorySeconds);
+  let errorM = normal();
+  return () => (errorM = kept * errorM + Math.sqrt(1 - kept ** 2) * normal());
+}
+
+/** One fix a second, along a straight road. */
+function travel(seconds: number, eastAt: (second: number) => number, error = [() => 0, () => 0]) {
+  const odometer = createOdometer("run");
+  for (let second = 0; second <= seconds; second++)
+    odometer.add(fixAt(second, eastAt(second) + error[0](), error[1]()), 0);
+  return odometer;
+}
+
+const settle = (odometer: ReturnType<typeof createOdometer>) =>
+  settleWorkout({
+    sourceId: "a",
+    sourceApp: "a",
+    origin: "recorder",
+    type: "run",
+    track: odometer.track(),
+  });
+
+describe.each([
+  ["jitter", 0],
+  ["drift", 30],
+])("with %s", (_, memorySeconds) => {
+  const error = (seed: string) =>
+    ["east", "north"].map((axis) => noise(seed + axis, memorySeconds));
+
+  test("ten minutes of standing add under 20 m", () => {
+    const distancesM = SEEDS.map((seed) => travel(600, () => 0, error(seed)).distanceM());
+    expect(Math.max(...distancesM)).toBeLessThan(20);
+  });
+
+  test("a run is no more than 4% too long", () => {
+    for (const seed of SEEDS) {
+      const distanceM = travel(600, (second) => 3 * second, error(seed)).distanceM();
+      expect(distanceM).toBeGreaterThan(1770);
+      expect(distanceM).toBeLessThan(1800 * 1.04);
+    }
+  });
+});
+
+test("the live distance is the length of the track that is saved", () => {
+  const odometer = travel(701, (second) => 2.9 * second);
+  expect(odometer.distanceM()).toBeCloseTo(2.9 * 701, 0);
+  expect(settle(odometer).workout.distanceM).toBeCloseTo(odometer.distanceM(), 0);
+});
+
+test("a wait at a crossing slows its own split, and leaves the line whole", () => {
+  const eastAt = (second: number) => 4 * (Math.min(second, 100) + Math.max(0, second - 220));
+  const { route } = settle(travel(620, eastAt));
+  expect(route.splits.km.map(({ seconds }) => seconds)).toEqual([370, 250]);
+  expect(route.track.segmentStarts).toEqual([0]);
+});
+
+test("one wild fix adds nothing and costs nothing", () => {
+  expect(travel(100, (second) => (second === 50 ? 5000 : 3 * second)).distanceM()).toBeCloseTo(
+    300,
+    0,
+  );
+});
+
+test("a first fix from somewhere else is outvoted", () => {
+  const odometer = travel(101, (second) => (second === 0 ? 9000 : 3 * second));
+  expect(odometer.distanceM()).toBeCloseTo(300, 0);
+  expect(settle(odometer).route.track.timeMs[0]).toBe(START_MS + 1000);
+});
+
+test.each([
+  ["a tunnel is bridged", 0, 900],
+  ["ground covered during a pause does not count", 1, 600],
+])("%s", (_, lap, expectedM) => {
+  const odometer = travel(100, (second) => 3 * second);
+  for (let second = 200; second <= 300; second++) odometer.add(fixAt(second, 3 * second), lap);
+  expect(odometer.distanceM()).toBeCloseTo(expectedM, 0);
+});
+
+test("the pace follows a change within a minute, and goes at a standstill or without signal", () => {
+  const eastAt = (second: number) =>
+    2.5 * Math.min(second, 200) + 4 * Math.max(0, Math.min(second, 300) - 200);
+  const paceAt = (second: number, readAt = second) => {
+    const effort = travel(second, eastAt).recentEffort(START_MS + readAt * 1000);
+    return effort && tempoOf(effort, "km").value;
+  };
+  expect(paceAt(200)).toBe("6:40");
+  expect(paceAt(260)).toMatch(/^4:1\d$/);
+  expect(paceAt(325)).toBeNull();
+  expect(paceAt(200, 220)).toBeNull();
+});
