@@ -1,3 +1,5 @@
+import { TYPE_NAMES, type WorkoutType } from "@route-receipt/workout";
+
 /** Every word on a receipt, in its natural case. Fonts that print capitals make their own. */
 export const receiptWording = {
   templates: {
@@ -18,15 +20,8 @@ export const receiptWording = {
     glow: "Glow in the dark",
     stencil: "Stencil print",
   },
-  types: {
-    run: "Run",
-    walk: "Walk",
-    hike: "Hike",
-    ride: "Ride",
-    elliptical: "Elliptical",
-    strength: "Strength",
-    other: "Workout",
-  },
+  // "Morning Other" would be no title.
+  types: { ...TYPE_NAMES, other: "Workout" } as Record<WorkoutType, string>,
   titles: {
     morning: "Morning {{type}}",
     afternoon: "Afternoon {{type}}",

@@ -3,8 +3,8 @@ import {
   printFigure,
   printNumber,
   type Totals,
+  TYPE_NAMES,
   type Units,
-  type WorkoutType,
 } from "@route-receipt/workout";
 
 /** The words that are drawn into pictures. */
@@ -17,15 +17,7 @@ export const WORDING = {
   routes: (count: number): string => `${printNumber(count)} ${count === 1 ? "route" : "routes"}`,
   places: (count: number): string => `${printNumber(count)} places`,
   labels: { routes: "Routes", distance: "Distance", time: "Time", longest: "Longest" },
-  types: {
-    run: "Run",
-    walk: "Walk",
-    hike: "Hike",
-    ride: "Ride",
-    elliptical: "Elliptical",
-    strength: "Strength",
-    other: "Other",
-  } satisfies Record<WorkoutType, string>,
+  types: TYPE_NAMES,
 } as const;
 
 /** Tenths matter for one route, and are noise for a decade. */

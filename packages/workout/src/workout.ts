@@ -11,6 +11,17 @@ export const WORKOUT_TYPES = [
 ] as const;
 export type WorkoutType = (typeof WORKOUT_TYPES)[number];
 
+/** In English. The app's strings, the receipts and the posters all start from these. */
+export const TYPE_NAMES = {
+  run: "Run",
+  walk: "Walk",
+  hike: "Hike",
+  ride: "Ride",
+  elliptical: "Elliptical",
+  strength: "Strength",
+  other: "Other",
+} as const satisfies Record<WorkoutType, string>;
+
 /** The types that go somewhere, and so are recorded with GPS. */
 export const ROUTE_TYPES = ["run", "walk", "hike", "ride"] as const satisfies WorkoutType[];
 

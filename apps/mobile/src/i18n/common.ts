@@ -1,14 +1,8 @@
+import { TYPE_NAMES } from "@route-receipt/workout";
+
 export const commonStrings = {
   tabs: { Home: "Home", Summaries: "Summaries", Wall: "Wall", Profile: "Profile" },
-  types: {
-    run: "Run",
-    walk: "Walk",
-    hike: "Hike",
-    ride: "Ride",
-    elliptical: "Elliptical",
-    strength: "Strength",
-    other: "Other",
-  },
+  types: TYPE_NAMES,
   periods: { day: "Day", week: "Week", month: "Month", year: "Year" },
   previous: {
     day: "Previous day",
