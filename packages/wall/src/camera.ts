@@ -8,7 +8,11 @@ export type Rect = Point & Size;
 export type Camera = Point & { scale: number };
 
 /** A camera and the picture that it fills. */
-export type Viewport = Camera & Size;
+export type Viewport = Camera &
+  Size & {
+    /** How much of each edge lies off the screen, in points. Labels keep out of it. */
+    overscan?: number;
+  };
 
 export function toScreen({ x, y, scale, width, height }: Viewport, world: Point): Point {
   return { x: (world.x - x) * scale + width / 2, y: (world.y - y) * scale + height / 2 };

@@ -119,6 +119,14 @@ describe("the bundled map", () => {
     );
   });
 
+  it("keeps labels out of what is painted beyond the screen", async () => {
+    const viewport = { ...viewportOn({ lat: 52.52, lon: 13.4 }, 12), overscan: 80 };
+    const labels = await labelsIn(atlas, viewport);
+    const edges = labels.flatMap(({ x, y, width, height }) => [x, y, x + width, y + height]);
+    expect(labels.length).toBeGreaterThan(1);
+    expect(edges.filter((edge) => edge < 80 || edge > 320)).toEqual([]);
+  });
+
   it("gives nothing while it cannot be read, and recovers", async () => {
     let read = unreadable;
     const flaky = openAtlas({ world: (offset, length) => read(offset, length) });

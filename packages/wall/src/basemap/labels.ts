@@ -67,11 +67,12 @@ function crowds(a: Rect, b: Rect): boolean {
 export function placeLabels(spreads: readonly Spread[], viewport: Viewport): Label[] {
   if (viewport.width < MIN_LABELLED_WIDTH) return [];
   const limit = (viewport.width * viewport.height) / POINTS_PER_LABEL;
+  const margin = MARGIN + (viewport.overscan ?? 0);
   const field: Bounds = {
-    minX: MARGIN,
-    minY: MARGIN,
-    maxX: viewport.width - MARGIN,
-    maxY: viewport.height - FURNITURE_HEIGHT - MARGIN,
+    minX: margin,
+    minY: margin,
+    maxX: viewport.width - margin,
+    maxY: viewport.height - FURNITURE_HEIGHT - margin,
   };
   const candidates = placesIn(spreads, viewport)
     .filter((place) => holds(field, toScreen(viewport, place)))

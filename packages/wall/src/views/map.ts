@@ -21,8 +21,9 @@ export async function drawMap(
   atlas: Atlas,
 ): Promise<Drawing | null> {
   const panes = panesOf(sheet, over);
+  const overscan = panes.length === 1 ? over.overscan : 0;
   const maps = await Promise.all(
-    panes.map(({ viewport }) => loadBaseMap(atlas, viewport, look.theme)),
+    panes.map(({ viewport }) => loadBaseMap(atlas, { ...viewport, overscan }, look.theme)),
   );
   if (!maps.some(Boolean)) return null;
   return [

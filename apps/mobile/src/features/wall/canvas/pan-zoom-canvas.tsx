@@ -90,6 +90,7 @@ function Stage(props: Omit<Props, "children"> & { size: Size }) {
       ...viewport,
       width: viewport.width + 2 * OVERSCAN,
       height: viewport.height + 2 * OVERSCAN,
+      overscan: OVERSCAN,
     }),
     [viewport],
   );
