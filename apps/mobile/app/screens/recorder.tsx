@@ -6,12 +6,11 @@ import { Screen } from "@/src/components/screen";
 import { BeforeStart } from "@/src/features/recorder/components/before-start";
 import { UnderWay } from "@/src/features/recorder/components/under-way";
 import { endWorkout } from "@/src/features/recorder/end-workout";
-import { recorder } from "@/src/features/recorder/recorder";
-import { useSignal } from "@/src/lib/use-signal";
+import { useLive } from "@/src/features/recorder/hooks/use-live";
 
 export function RecorderScreen() {
   const { t } = useTranslation(["recorder", "common"]);
-  const live = useSignal(recorder.live);
+  const live = useLive();
   const ending = useMutation({ mutationFn: endWorkout });
 
   if (!live)

@@ -105,15 +105,15 @@ export function createRecorder({
     return turn;
   }
 
-  const after = (session: Session, event: "pause" | "resume" | "end"): Session =>
-    advance(session, event, sessionTime(session, clock().uptimeMs));
+  const afterEnd = (session: Session): Session =>
+    advance(session, "end", sessionTime(session, clock().uptimeMs));
 
   // GPS stays on through a pause: it is what keeps the app running for the Resume button.
   const matchGps = (): Promise<void> =>
     (open && isRouteType(open.session.type) ? gps.start() : gps.stop()).catch(console.warn);
 
   async function close(journal: Journal): Promise<Ending> {
-    const ended = after(journal.session, "end");
+    const ended = afterEnd(journal.session);
     try {
       journal.session = ended;
       await journal.flush();
@@ -133,7 +133,7 @@ export function createRecorder({
       const workout = await readWorkoutOf(store, left);
       if (workout) {
         // On a full disk the workout may have been saved without its session hearing of it.
-        sendings.push(sendToHealth(store, health, after(left, "end"), workout));
+        sendings.push(sendToHealth(store, health, afterEnd(left), workout));
         continue;
       }
       const session = recover(left, { now: clock(), inBackground, presses });
@@ -173,12 +173,18 @@ export function createRecorder({
         open = openJournal(store, session);
       }),
 
-    press: (action) =>
-      inTurn(() => {
-        if (open) open.session = after(open.session, action);
-      }),
+    press(action) {
+      // Read now: the turn may have to wait behind a long import.
+      const { uptimeMs } = clock();
+      return inTurn(() => {
+        if (open) open.session = applyPresses(open.session, [{ action, uptimeMs }]);
+      });
+    },
 
-    take: (batch) => inTurn(() => open?.take(batch, clock())),
+    take(batch) {
+      const arrival = clock();
+      return inTurn(() => open?.take(batch, arrival));
+    },
 
     end: () =>
       inTurn(async () => {

@@ -46,6 +46,5 @@ export const recorderStrings = {
   },
   healthFailed:
     "Saved here, but not to your health app. Route Receipt tries again the next time it starts.",
-  busy: "End the workout that you're recording first.",
   gpsNotice: { title: "Using GPS", body: "Your route is being recorded." },
 } as const;

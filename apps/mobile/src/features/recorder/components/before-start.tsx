@@ -13,7 +13,6 @@ import { LocationNotice } from "@/src/features/permissions/components/location-n
 import { useLocationAccess } from "@/src/features/permissions/hooks/use-access";
 
 import { readLastType } from "../data/recordings";
-import { receptionOf } from "../domain/fix";
 import { usePreviewFix } from "../hooks/use-preview-fix";
 import { recorder } from "../recorder";
 import { ActionBar } from "./action-bar";
@@ -36,7 +35,7 @@ export function BeforeStart() {
   const [picked, pick] = useState<WorkoutType>();
   const type = [picked, lastType, ...WORKOUT_TYPES].find((one) => one && isOffered(one));
   const needsGps = !!type && isRouteType(type);
-  const fix = usePreviewFix(needsGps);
+  const preview = usePreviewFix(needsGps);
   const start = useMutation({ mutationFn: recorder.start });
   if (!access || lastType === undefined || !type) return null;
 
@@ -44,11 +43,7 @@ export function BeforeStart() {
     <>
       <ScreenBody>
         <LocationNotice />
-        {needsGps ? (
-          <SignalMap fix={fix} reception={receptionOf(fix, fix?.timeMs ?? 0)} />
-        ) : (
-          <View className="flex-1" />
-        )}
+        {needsGps ? <SignalMap {...preview} /> : <View className="flex-1" />}
         {GROUPS.map(({ name, types }) => (
           <View key={name} role="radiogroup" aria-label={t(name)} className="gap-1.5">
             <Label size="caption" tone="muted">

@@ -6,17 +6,16 @@ import { Pressable, View } from "react-native";
 import { Icon, TYPE_ICONS } from "@/src/components/icon";
 import { IconButton } from "@/src/components/icon-button";
 import { Label } from "@/src/components/label";
-import { useSignal } from "@/src/lib/use-signal";
 
 import type { Live } from "../create-recorder";
-import { useFigures } from "../hooks/use-live";
+import { useFigures, useLive } from "../hooks/use-live";
 import { recorder } from "../recorder";
 
 /** The big Record button, which becomes the live card while a workout is under way. */
 export function RecordCard() {
   const { t } = useTranslation("recorder");
   const navigation = useNavigation();
-  const live = useSignal(recorder.live);
+  const live = useLive();
   const open = () => navigation.navigate("Recorder");
   if (live) return <LiveCard live={live} onOpen={open} />;
 

@@ -1,4 +1,4 @@
-import type { ComponentProps } from "react";
+import { type ComponentProps, memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -21,7 +21,7 @@ type Props = Pick<ComponentProps<typeof RouteMap>, "routes"> & {
 };
 
 /** The live map, with the state of the GPS in its corner. */
-export function SignalMap({ routes, fix, reception }: Props) {
+export const SignalMap = memo(function SignalMap({ routes, fix, reception }: Props) {
   const { t } = useTranslation("recorder");
   return (
     <View className="min-h-32 flex-1 overflow-hidden rounded-card border border-border">
@@ -37,4 +37,4 @@ export function SignalMap({ routes, fix, reception }: Props) {
       </View>
     </View>
   );
-}
+});

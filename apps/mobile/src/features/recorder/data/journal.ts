@@ -32,7 +32,7 @@ export function openJournal(
   const journal: Journal = {
     session,
     odometer,
-    latestFix: null,
+    latestFix: stored.at(-1) ?? null,
     storageFault: null,
 
     take(batch, { wallMs, uptimeMs }) {

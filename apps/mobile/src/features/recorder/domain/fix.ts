@@ -7,7 +7,7 @@ export type KeptFix = Fix & { lap: number };
 
 const WORST_ACCURACY_M = 50;
 const FAIR_ACCURACY_M = 20;
-const SIGNAL_LOST_MS = 15_000;
+export const SIGNAL_LOST_MS = 15_000;
 /** A fix is delivered within this time of being taken, unless it is stale or was held back. */
 const USUAL_DELAY_MS = 10_000;
 

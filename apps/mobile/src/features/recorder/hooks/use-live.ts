@@ -6,6 +6,7 @@ import {
   tempoOf,
 } from "@route-receipt/workout";
 import { useEffect, useState, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
 
 import { useSettings } from "@/src/features/settings/hooks/use-settings";
 
@@ -16,6 +17,25 @@ import { clock, recorder } from "../recorder";
 /** Several times a second, so that no second is skipped or shown for two. */
 const TICK_MS = 250;
 const NO_TEMPO = { pace: "–:––", speed: "–.–" } as const;
+
+const isInPocket = (): boolean => AppState.currentState === "background";
+
+/** GPS keeps the app running with the screen off, where drawing would only drain the battery. */
+function subscribeWhileShowing(listener: () => void): () => void {
+  const onChange = (): void => {
+    if (!isInPocket()) listener();
+  };
+  const unsubscribe = recorder.live.subscribe(onChange);
+  const appState = AppState.addEventListener("change", onChange);
+  return () => {
+    unsubscribe();
+    appState.remove();
+  };
+}
+
+export function useLive(): Live | null {
+  return useSyncExternalStore(subscribeWhileShowing, recorder.live.get);
+}
 
 export function useIsRecording(): boolean {
   return useSyncExternalStore(recorder.live.subscribe, () => recorder.live.get() !== null);
@@ -33,7 +53,7 @@ export function useFigures({ session, distanceM, recentEffort }: Live): Figures 
   const { units } = useSettings();
   const [uptimeMs, setUptimeMs] = useState(() => clock().uptimeMs);
   useEffect(() => {
-    const timer = setInterval(() => setUptimeMs(clock().uptimeMs), TICK_MS);
+    const timer = setInterval(() => isInPocket() || setUptimeMs(clock().uptimeMs), TICK_MS);
     return () => clearInterval(timer);
   }, []);
 
