@@ -110,6 +110,11 @@ describe("GPX", () => {
     expect(workouts.map(({ activeSeconds }) => activeSeconds)).toEqual([500, 250]);
   });
 
+  it("leaves out the plan that a recording followed", async () => {
+    const plan = trkOf([leg({ metres: 9000 }).map((point) => ({ ...point, timeMs: NaN }))]);
+    expect(await readOne(plain.replace("<trk>", `${plan}<trk>`))).toEqual(await readOne(plain));
+  });
+
   it("reads an indoor session whose points have no position", async () => {
     const indoor = plain.replace(/ lat="\S+" lon="\S+"/g, "");
     expect(await readOne(indoor)).toMatchObject({

@@ -73,21 +73,22 @@ function partOf(trk: Element, creator: string): Part {
   };
 }
 
-/** A file may hold one hike in several tracks, or a year of runs. An untimed track goes with its neighbour. */
+/** A file may hold one hike in several tracks, or a year of runs. */
 function outingsOf(parts: Part[]): Part[][] {
+  const timed = parts.filter(({ firstMs }) => !Number.isNaN(firstMs));
+  // Beside a recording, an untimed track is the plan that it followed.
+  if (timed.length === 0) return parts.length > 0 ? [parts] : [];
+
   const outings: Part[][] = [];
-  let last: Part | undefined;
-  for (const part of parts) {
-    const carriesOn =
-      !last ||
-      Number.isNaN(part.firstMs) ||
-      (part.sport.type === last.sport.type &&
-        part.firstMs >= last.lastMs &&
-        part.firstMs - last.lastMs < SAME_OUTING_MS);
-    if (carriesOn && outings.length > 0) outings[outings.length - 1].push(part);
-    else outings.push([part]);
-    if (!Number.isNaN(part.firstMs)) last = part;
-  }
+  timed
+    .sort((a, b) => a.firstMs - b.firstMs)
+    .forEach((part, order) => {
+      const last = timed[order - 1];
+      const gapMs = part.firstMs - last?.lastMs;
+      if (gapMs >= 0 && gapMs < SAME_OUTING_MS && part.sport.type === last.sport.type)
+        outings[outings.length - 1].push(part);
+      else outings.push([part]);
+    });
   return outings;
 }
 
@@ -118,7 +119,7 @@ function factsWithoutRoute(parts: Part[]): Facts {
 function factsOf(parts: Part[]): Facts {
   const segments = parts.flatMap((part) => part.segments);
   return {
-    ...parts.find(({ firstMs }) => !Number.isNaN(firstMs))?.sport,
+    ...parts[0].sport,
     distanceM: statedTotal(parts, "Distance"),
     activeSeconds: statedTotal(parts, "TimerTime"),
     ...(segments.some((points) => points.some(isPlaced))

@@ -30,7 +30,7 @@ export const fileImportStrings = {
   stoppedHint: "What was read so far is kept. Choose the same files to carry on.",
   counts: {
     added: { title: "Added", detail: "New receipts" },
-    merged: { title: "Merged", detail: "Second recordings of one workout, counted once" },
+    merged: { title: "Merged", detail: "Recorded twice, counted once" },
     known: { title: "Already here", detail: "Imported before" },
     skipped: { title: "Skipped", detail: "The reasons are below" },
   },
