@@ -34,7 +34,8 @@ export function Sheet({ title, onClose, previews = false, children }: Props) {
   return (
     <BottomSheetModal
       ref={sheet}
-      onDismiss={onClose}
+      // Unmounting dismisses it too, and saying so would close whichever sheet took its place.
+      onDismiss={() => sheet.current && onClose()}
       topInset={top}
       maxDynamicContentSize={height * 0.85}
       backdropComponent={previews ? ClearBackdrop : DimBackdrop}
