@@ -7,6 +7,8 @@ import { MEASURES } from "../slips/stationery";
 
 const PICTOGRAM_GRID = 24;
 const LARGEST_MARK = 44;
+/** Keeps one long, thin route from dwarfing its neighbours. */
+const MOST_STRETCH = 1.35;
 
 const clamp = (value: number, least: number, most: number): number =>
   Math.min(most, Math.max(least, value));
@@ -59,11 +61,14 @@ export function drawSketches(
     const side = Math.min(cell.width, cell.height);
     const strokeWidth = clamp(0.7 + side / 55, 1, 2.2);
     const inset = sketches.length > 1 ? clamp(side / 10, 2, 5) : 3;
+    const [width, height] = [cell.width, cell.height].map(
+      (length) => Math.min(length, MOST_STRETCH * side) - 2 * inset,
+    );
     const box = {
-      x: cell.x + inset,
-      y: cell.y + inset,
-      width: cell.width - 2 * inset,
-      height: cell.height - 2 * inset,
+      x: cell.x + (cell.width - width) / 2,
+      y: cell.y + (cell.height - height) / 2,
+      width,
+      height,
     };
     return { d: routePath(outline, box), stroke: ink, strokeWidth };
   });

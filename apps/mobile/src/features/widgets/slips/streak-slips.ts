@@ -38,7 +38,7 @@ function small(streak: Streak): Face {
     .map((word) => text(word, 14, { bold: true }));
   const count = row(
     [headline(printNumber(streak.streakDays), 50, 66), column(words, { gap: 4, align: "start" })],
-    { gap: 5, align: "end" },
+    { gap: 5 },
   );
   const today = row(
     [

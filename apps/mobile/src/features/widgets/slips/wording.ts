@@ -34,7 +34,7 @@ export function printTotal(totals: Totals, units: Units): string {
 export function printBriefly(totals: Totals, units: Units): string {
   if (!isByTime(totals)) {
     const { value } = distanceFigure(totals.distanceM, units, 1);
-    return value.length <= 5 ? value : distanceFigure(totals.distanceM, units, 0).value;
+    return value.length <= 4 ? value : distanceFigure(totals.distanceM, units, 0).value;
   }
   const minutes = minutesOf(totals);
   if (minutes < 60) return t("slip.minutes", { minutes });
