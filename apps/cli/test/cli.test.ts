@@ -160,3 +160,21 @@ describe("print", () => {
     });
   });
 });
+
+describe("wall", () => {
+  it.each(["line", "grid"])("draws the %s view as a poster", (view) => {
+    expect(cli(`wall runs --view ${view} --city lisbon`).stdout).toBe(`wall-${view}.png\n`);
+    expect(PNG.sync.read(read(`wall-${view}.png`))).toMatchObject({ width: 1800, height: 2400 });
+  });
+
+  it.each([
+    ["runs --view heat", 2, "line, grid"],
+    ["runs --city Porto", 1, "There are routes in: Lisbon"],
+    [`runs/2025/older.gpx --zone ${LISBON.lat},${LISBON.lon},1000`, 1, "outside the zones"],
+  ])("refuses %s", (options, status, message) => {
+    expect(cli(`wall ${options}`)).toMatchObject({
+      status,
+      stderr: expect.stringContaining(message),
+    });
+  });
+});

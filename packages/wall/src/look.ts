@@ -12,6 +12,7 @@ export type Palette = {
   faint: string;
   rule: string;
   highlight: string;
+  /** Each is dark enough for white text in the light theme, and light enough for dark text in the dark one. */
   types: Record<WorkoutType, string>;
   /** From once to most often, in even steps of lightness away from the paper's. */
   heat: readonly string[];
@@ -23,7 +24,7 @@ export const WALL_PALETTES: Record<WallTheme, Palette> = {
     ink: "#17161A",
     faint: "#66625B",
     rule: "#D6D1C6",
-    highlight: "#E11D48",
+    highlight: "#059669",
     types: {
       run: "#D92D20",
       walk: "#B45309",

@@ -1,3 +1,4 @@
+import { WALL_PALETTES } from "@route-receipt/wall";
 import type { WorkoutType } from "@route-receipt/workout";
 
 import type { ThemeColour } from "@/src/features/settings/domain/settings";
@@ -45,28 +46,6 @@ export const ACCENTS: Record<ThemeColour, Record<Scheme, string>> = {
 
 const ON_ACCENT = { light: "#FFFFFF", dark: "#282A36" } as const;
 
-/** Each is dark enough for white text in light mode, and light enough for `on-accent` in dark. */
-export const TYPE_COLOURS: Record<Scheme, Record<WorkoutType, string>> = {
-  light: {
-    run: "#D92D20",
-    walk: "#B45309",
-    hike: "#15803D",
-    ride: "#1D63D8",
-    elliptical: "#0E7490",
-    strength: "#7E3AF2",
-    other: "#636370",
-  },
-  dark: {
-    run: "#FF7A70",
-    walk: "#FFB86C",
-    hike: "#5FD98A",
-    ride: "#7AB2FF",
-    elliptical: "#67DDF0",
-    strength: "#C9A5FF",
-    other: "#B4B4C2",
-  },
-};
-
 export type ColourToken = keyof (typeof SURFACES)[Scheme] | "accent" | "on-accent";
 export type Theme = {
   scheme: Scheme;
@@ -80,5 +59,5 @@ export function themeOf(scheme: Scheme, themeColour: ThemeColour): Theme {
     accent: ACCENTS[themeColour][scheme],
     "on-accent": ON_ACCENT[scheme],
   };
-  return { scheme, colours, typeColours: TYPE_COLOURS[scheme] };
+  return { scheme, colours, typeColours: WALL_PALETTES[scheme].types };
 }

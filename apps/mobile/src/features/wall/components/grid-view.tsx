@@ -57,7 +57,7 @@ export function GridView({ routes, arrangement, width, onOpen }: Props) {
       })}
       renderItem={({ item }) =>
         item.kind === "heading" ? (
-          <Heading {...item} />
+          <Heading row={item} />
         ) : (
           <Cells row={item} side={side} spanM={spanM} datePattern={datePattern} onOpen={onOpen} />
         )
@@ -69,7 +69,8 @@ export function GridView({ routes, arrangement, width, onOpen }: Props) {
   );
 }
 
-function Heading({ title, routes, length }: Extract<GridRow, { kind: "heading" }>) {
+function Heading({ row }: { row: Extract<GridRow, { kind: "heading" }> }) {
+  const { title, routes, length } = row;
   return (
     <View
       className="mx-2 flex-row items-end justify-between gap-3 border-b border-border pb-1.5"
