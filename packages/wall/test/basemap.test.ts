@@ -12,14 +12,14 @@ import { describe, expect, it } from "vitest";
 
 import { PACK_ZOOM, rangesOfBytes, tinyPack } from "./tiny-pack";
 import { rangesOfFile, WORLD_MAP_FILE } from "../../../scripts/maps/read-file-range";
-import type {
-  ReadRange,
+import {
   type Atlas,
   inspectPack,
   loadBaseMap,
   MAP_PALETTES,
   openAtlas,
   PackError,
+  type ReadRange,
 } from "../src/basemap";
 import { measureScaleBar } from "../src/basemap/furniture";
 import { placeLabels } from "../src/basemap/labels";
