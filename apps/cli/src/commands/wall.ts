@@ -27,7 +27,7 @@ async function routesIn(city: string, routes: WallRoute[]): Promise<WallRoute[]>
   const inCity = routes.filter(({ workout }) => foldName(nameOf(workout)) === foldName(city));
   if (inCity.length > 0) return inCity;
   const names = new Set(tallyCities(routes).map(nameOf));
-  throw new Failure(`No route is in "${city}". There are routes in: ${[...names].join(", ")}.`);
+  throw new Failure(`no route is in "${city}". There are routes in: ${[...names].join(", ")}`);
 }
 
 async function wall(paths: string[], { city, out, zone, ...look }: Options): Promise<void> {
@@ -37,7 +37,7 @@ async function wall(paths: string[], { city, out, zone, ...look }: Options): Pro
     await import("@route-receipt/wall");
   const visible = pairRoutes(history.workouts, history.outlines);
   if (visible.length === 0)
-    throw new Failure(`None of these workouts has a route${zone ? " outside the zones" : ""}.`);
+    throw new Failure(`none of these workouts has a route${zone ? " outside the zones" : ""}`);
 
   const routes = city === undefined ? visible : await routesIn(city, visible);
   const svg = writeSvg(await drawPoster(routes, { ...look, freeMark: true }), POSTER_SIZE);

@@ -38,6 +38,7 @@ export function useCamera({
   onGesture,
 }: Options) {
   const pose = useSharedValue(poseOf(home));
+  const focus = useSharedValue<Point>({ x: 0, y: 0 });
   const [stop, setStop] = useState({ home, camera: home, isMoving: false });
   if (stop.home !== home) setStop({ home, camera: home, isMoving: false });
   useLayoutEffect(() => pose.set(poseOf(home)), [pose, home]);
@@ -79,8 +80,12 @@ export function useCamera({
     });
   const pinch = Gesture.Pinch()
     .onStart(() => scheduleOnRN(takeHold))
-    .onChange(({ scaleChange, focalX: x, focalY: y }) =>
-      pose.set(zoomed(pose.get(), scaleChange, { x, y }, size, roam)),
+    // In a browser the gesture's own focal point is measured from the page, not from the view.
+    .onTouchesMove(({ allTouches: [first, second = first] }) => {
+      if (first) focus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange }) =>
+      pose.set(zoomed(pose.get(), scaleChange, focus.get(), size, roam)),
     )
     .onEnd(() => glideTo(pose.get()));
   const doubleTap = tap()

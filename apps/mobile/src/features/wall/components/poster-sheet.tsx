@@ -9,7 +9,7 @@ import { printNumber } from "@route-receipt/workout";
 import { Image } from "expo-image";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Waiting } from "@/src/components/blank-slate";
 import { Button } from "@/src/components/button";
@@ -30,11 +30,15 @@ type Props = {
 };
 
 const MAX_TITLE_LENGTH = 60;
-const PREVIEW = { width: 0.38 * POSTER_SIZE.width, height: 0.38 * POSTER_SIZE.height };
+/** What the rest of the sheet needs of the window, so that Share shows without scrolling. */
+const CONTROLS_HEIGHT = 470;
+const PREVIEW_HEIGHT = { min: 160, max: 340 };
 
 export function PosterSheet({ routes, view, grid, onClose }: Props) {
   const { t } = useTranslation(["wall", "common"]);
   const look = useLook();
+  const room = useWindowDimensions().height - CONTROLS_HEIGHT;
+  const height = Math.max(PREVIEW_HEIGHT.min, Math.min(PREVIEW_HEIGHT.max, room));
   const [title, setTitle] = useState("");
   const [theme, setTheme] = useState(look.theme);
   const [size, setSize] = useState<PosterSize>("screen");
@@ -46,7 +50,10 @@ export function PosterSheet({ routes, view, grid, onClose }: Props) {
   return (
     <Sheet title={t("poster.title")} onClose={onClose}>
       <View className="gap-3">
-        <View className="justify-center self-center border border-border bg-card" style={PREVIEW}>
+        <View
+          className="justify-center self-center border border-border bg-card"
+          style={{ height, aspectRatio: POSTER_SIZE.width / POSTER_SIZE.height }}
+        >
           {problem ? (
             <Label role="alert" tone="muted" className="p-4 text-center">
               {problem}
