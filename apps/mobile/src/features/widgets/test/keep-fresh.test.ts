@@ -1,7 +1,9 @@
-import { workoutAt } from "@route-receipt/workout/testing";
+import { leg, LISBON, settledAlong, workoutAt } from "@route-receipt/workout/testing";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
+import { saveZone } from "@/src/features/privacy/data/zones";
 import { writeSettings } from "@/src/features/settings/data/settings";
+import { deleteWorkouts } from "@/src/features/workouts/data/edit-workouts";
 import { saveWorkouts } from "@/src/features/workouts/data/save-workouts";
 import { openTestStore } from "@/test/test-store";
 
@@ -14,6 +16,7 @@ const { appState } = vi.hoisted(() => ({
   },
 }));
 vi.mock("react-native", () => ({ AppState: appState }));
+vi.mock("expo-crypto", () => ({ randomUUID: () => "secret" }));
 
 const saveRun = (store, minute) =>
   saveWorkouts(store, [
@@ -63,4 +66,34 @@ test("a widget that fails breaks no import, and is tried again", async () => {
   expect((await saveRun(store, 0)).newIds).toHaveLength(1);
   await vi.runAllTimersAsync();
   expect([publish.mock.calls.length, warn.mock.calls.length]).toEqual([2, 2]);
+});
+
+test("routes stay whole until zones are hidden on this phone, and then follow each zone and deletion", async () => {
+  const { store, publish } = await start();
+  const run = settledAlong(leg({ metres: 3000, startMs: Date.now() - 3_600_000 }));
+  const routesAfter = async (change) => {
+    await change;
+    await vi.runAllTimersAsync();
+    return [...publish.mock.lastCall[0].outlines.values()];
+  };
+  await saveWorkouts(store, [run]);
+
+  const home = { id: "home", label: "Home", ...LISBON, radiusM: 200 };
+  expect(await routesAfter(saveZone(store, home))).toMatchObject([{ masked: false }]);
+  const [masked] = await routesAfter(writeSettings(store, { hideZonesOnPhone: true }));
+  const [maskedMore] = await routesAfter(saveZone(store, { ...home, radiusM: 900 }));
+  expect(masked.masked).toBe(true);
+  expect(maskedMore.bounds.minX).toBeGreaterThan(masked.bounds.minX);
+  expect(await routesAfter(deleteWorkouts(store, [run.workout.id]))).toEqual([]);
+});
+
+test("a change of theme or week start refreshes", async () => {
+  const { store, publish, shown } = await start();
+  await saveRun(store, 0);
+  await writeSettings(store, { themeColour: "ocean", weekStart: 0 });
+  await vi.runAllTimersAsync();
+  expect([publish.mock.lastCall[0].themeColour, shown().week.first]).toEqual([
+    "ocean",
+    "2026-05-03",
+  ]);
 });
