@@ -33,7 +33,7 @@ test("Acceptance check 3: Recording to health store", async ({ page }) => {
 
   const text = await paper(page).getAttribute("aria-label");
   expect(text).toContain("2.00");
-  expect(text.match(/KM \d/gi)).toEqual(["KM 1", "KM 2"]);
+  expect(text.match(/km \d/g)).toEqual(["km 1", "km 2"]);
   const [saved, ...others] = await readHealthStore(page);
   expect(saved).toMatchObject({
     summary: { type: "walk", distanceM: expect.closeTo(2000, -1) },
