@@ -1,8 +1,8 @@
-import { MATERIAL_IDS, printReceipt, TEMPLATE_IDS } from "@route-receipt/receipt";
-import { useMemo } from "react";
+import { MATERIAL_IDS, TEMPLATE_IDS } from "@route-receipt/receipt";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { FlatList } from "react-native-gesture-handler";
+import { ScrollView } from "react-native-gesture-handler";
 
 import { Icon } from "@/src/components/icon";
 import { Label } from "@/src/components/label";
@@ -11,7 +11,7 @@ import type { Perk } from "@/src/features/pro/domain/tiers";
 import { useIsLocked, useIsPro } from "@/src/features/pro/hooks/use-entitlement";
 import { useChangeSettings } from "@/src/features/settings/hooks/use-settings";
 
-import { Paper } from "./paper";
+import { StyleThumbnail, THUMBNAIL } from "./style-thumbnail";
 import { type Receipt, useReceiptWording } from "../hooks/use-receipt";
 
 export type StyleKind = "template" | "material";
@@ -19,7 +19,11 @@ export type StyleKind = "template" | "material";
 type Style = Pick<Receipt["options"], "templateId" | "materialId">;
 type Choice = { name: string; perk: Perk; change: Partial<Style>; isChosen: boolean };
 
-const THUMBNAIL = { width: 104, height: 168 };
+const CARD_WIDTH = THUMBNAIL.width + 20;
+const GAP = 8;
+const INSET = 16;
+const OPENING_MS = 300;
+const BETWEEN_PRINTS_MS = 50;
 
 type Props = { kind: StyleKind; receipt: Receipt; onClose: () => void };
 
@@ -43,20 +47,36 @@ export function StylePicker({ kind, receipt, onClose }: Props) {
           isChosen: id === materialId,
         }));
 
+  const [openedAt] = useState(choices.findIndex(({ isChosen }) => isChosen));
+  const strip = useRef<ScrollView>(null);
+  const centreChosen = (stripWidth: number) =>
+    strip.current?.scrollTo({
+      x: Math.max(0, INSET + openedAt * (CARD_WIDTH + GAP) - (stripWidth - CARD_WIDTH) / 2),
+      animated: false,
+    });
+
   return (
     <Sheet title={t(kind)} onClose={onClose} previews>
-      <FlatList
+      <ScrollView
+        ref={strip}
         horizontal
         role="radiogroup"
         aria-label={t(kind)}
-        data={choices}
-        keyExtractor={({ perk }) => perk}
-        initialNumToRender={4}
         showsHorizontalScrollIndicator={false}
-        style={{ marginHorizontal: -16 }}
-        contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
-        renderItem={({ item }) => <Thumbnail receipt={receipt} choice={item} />}
-      />
+        style={{ marginHorizontal: -INSET }}
+        contentContainerStyle={{ gap: GAP, paddingHorizontal: INSET }}
+        onLayout={({ nativeEvent }) => centreChosen(nativeEvent.layout.width)}
+      >
+        {choices.map((choice, order) => (
+          <StyleCard key={choice.perk} choice={choice}>
+            <StyleThumbnail
+              subject={receipt.subject}
+              options={{ ...receipt.options, ...choice.change }}
+              delayMs={OPENING_MS + Math.abs(order - openedAt) * BETWEEN_PRINTS_MS}
+            />
+          </StyleCard>
+        ))}
+      </ScrollView>
       {!useIsPro() && (
         <Label size="small" tone="muted" className="mt-3">
           {t("proPreview")}
@@ -66,53 +86,32 @@ export function StylePicker({ kind, receipt, onClose }: Props) {
   );
 }
 
-function Thumbnail({
-  receipt: { subject, options },
-  choice,
-}: {
-  receipt: Receipt;
-  choice: Choice;
-}) {
+function StyleCard({ choice, children }: { choice: Choice; children: ReactNode }) {
   const { t } = useTranslation();
   const changeSettings = useChangeSettings();
   const { name, perk, change, isChosen } = choice;
   const isLocked = useIsLocked()(perk);
-  const { templateId, materialId, units, weekStart, showSplits, wording } = {
-    ...options,
-    ...change,
-  };
-  const drawing = useMemo(
-    () =>
-      printReceipt(subject, {
-        templateId,
-        materialId,
-        units,
-        weekStart,
-        showSplits,
-        wording,
-        freeMark: false,
-      }),
-    [subject, templateId, materialId, units, weekStart, showSplits, wording],
-  );
-
   return (
     <Pressable
       role="radio"
       aria-checked={isChosen}
       aria-label={isLocked ? t("proLabel", { label: name }) : name}
       onPress={() => changeSettings(change)}
-      className="items-center gap-1.5 active:opacity-70"
+      className="gap-1.5 active:opacity-70"
+      style={{ width: CARD_WIDTH }}
     >
       <View
-        className={`overflow-hidden rounded-card border-2 bg-desk px-2 pt-2 ${isChosen ? "border-accent" : "border-desk"}`}
+        className={`items-center overflow-hidden rounded-card border-2 bg-desk pt-2 ${isChosen ? "border-accent" : "border-desk"}`}
       >
-        <View style={THUMBNAIL}>
-          <Paper drawing={drawing} width={THUMBNAIL.width} maxHeight={THUMBNAIL.height} />
-        </View>
+        {children}
       </View>
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center justify-center gap-1">
         {isLocked && <Icon name="lock-closed" size={12} tone="muted" />}
-        <Label size="small" tone={isChosen ? "accent" : "text"} className="font-semibold">
+        <Label
+          size="small"
+          tone={isChosen ? "accent" : "text"}
+          className="shrink text-center font-semibold"
+        >
           {name}
         </Label>
       </View>
