@@ -30,13 +30,13 @@ function IllustratedReceipt({ isMasked }: { isMasked: boolean }) {
   const { units, weekStart } = useSettings();
   const wording = useReceiptWording();
   const drawing = useMemo(() => {
-    const { workout, route } = illustrationRun("first");
-    const zones = isMasked && route ? [{ ...positionOf(route.track, 0), radiusM: 260 }] : [];
+    const { workout, route } = illustrationRun(0);
+    const zones = isMasked && route ? [{ ...positionOf(route.track, 0), radiusM: 400 }] : [];
     const outline = route && visibleOutline(route.track, veilOver(zones, "illustration"));
     return printReceipt(
       {
         kind: "workout",
-        workout: { ...workout, cityName: "Lisbon" },
+        workout: { ...workout, cityName: "San Francisco" },
         outline,
         splits: route?.splits[units] ?? [],
         feats: { streakDays: 1, isLongest: false },
@@ -65,7 +65,7 @@ function IllustratedWall() {
   const routes = useMemo(
     () =>
       Array.from({ length: columns * rows }, (_, index) => {
-        const { route } = illustrationRun(`wall ${index}`);
+        const { route } = illustrationRun(index);
         const box = {
           x: margin + (index % columns) * cell + 8,
           y: margin + Math.floor(index / columns) * cell + 8,
@@ -79,8 +79,8 @@ function IllustratedWall() {
   return (
     <View className="absolute inset-6">
       <Svg width="100%" height="100%" viewBox={`0 0 ${size.width} ${size.height}`}>
-        <Path d={tornPaperPath({ ...size, seed: "wall" })} fill={PAPER_COLOUR} />
-        <Path d={routes} fill="none" stroke={INK_COLOUR} strokeWidth={1.6} strokeLinejoin="round" />
+        <Path d={tornPaperPath({ ...size, seed: "wall", toothWidth: 7 })} fill={PAPER_COLOUR} />
+        <Path d={routes} fill="none" stroke={INK_COLOUR} strokeWidth={1.3} strokeLinejoin="round" />
       </Svg>
     </View>
   );
