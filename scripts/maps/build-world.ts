@@ -7,8 +7,8 @@ import GeoJSONVT from "geojson-vt";
 
 import { WORLD_UNITS, worldX, worldY } from "@route-receipt/workout";
 
+import { openHarbours, type Rings } from "./harbours";
 import { type Place, readPlaces } from "./places";
-import { openHarbours, type Rings, withoutThreads } from "./polygons";
 import {
   GSHHG_LEVELS,
   readCoastline,
@@ -27,7 +27,6 @@ const MAX_ZOOM = 8;
 const PLAIN: Detail = { extent: 4096, buffer: 32, tolerance: 4 };
 /** Tiles of the last zoom are enlarged to street scale, so those with a town keep four times the detail. */
 const FINE: Detail = { extent: 16384, buffer: 128, tolerance: 2.5 };
-const WIDE: Detail = { ...FINE, buffer: 3000 };
 const TOWN_POPULATION = 30_000;
 /** Before the last zoom, a tile names the largest city in each square of a grid this many across. */
 const LABEL_GRID = 6;
@@ -47,10 +46,10 @@ async function readLayers(dataFolder: string): Promise<{ drawn: Layer[]; evidenc
       { name: "urban", isArea: true, minZoom: 5, features: urbanAreas },
       { name: "water", isArea: true, minZoom: 0, features: shorelines(GSHHG_LEVELS.lake) },
       { name: "island", isArea: true, minZoom: 4, features: shorelines(GSHHG_LEVELS.islandInLake) },
-      { name: "river", isArea: false, minZoom: 6, features: readRivers(dataFolder) },
+      { name: "river", isArea: false, minZoom: 5, features: readRivers(dataFolder) },
       { name: "road", isArea: false, minZoom: 6, features: roads },
     ],
-    evidence: [land, shorelines(GSHHG_LEVELS.land), readInlandWater(dataFolder)],
+    evidence: [shorelines(GSHHG_LEVELS.land), readInlandWater(dataFolder)],
   };
 }
 
@@ -115,9 +114,7 @@ async function buildWorld(dataFolder: string): Promise<Uint8Array> {
     address.z === MAX_ZOOM && (places.get(keyOf(address))?.[0].population ?? 0) >= TOWN_POPULATION
       ? FINE
       : PLAIN;
-  const [cutOsmLand, cutGshhgLand, cutInlandWater] = evidence.map((features) =>
-    cutterFor(features, WIDE),
-  );
+  const [cutGshhgLand, cutInlandWater] = evidence.map((features) => cutterFor(features, FINE));
   const tiles: EncodedTile[] = [];
 
   for (const detail of [PLAIN, FINE]) {
@@ -127,14 +124,8 @@ async function buildWorld(dataFolder: string): Promise<Uint8Array> {
       const layers: Record<string, { features: TileFeature[] }> = {};
       drawn.forEach(({ name, isArea, minZoom }, i) => {
         let geometry = address.z >= minZoom ? cutters[i](address) : [];
-        if (name === "land" && detail === FINE) {
-          geometry = openHarbours(geometry, {
-            osmLand: cutOsmLand(address),
-            gshhgLand: cutGshhgLand(address),
-            inlandWater: cutInlandWater(address),
-          });
-        }
-        if (isArea) geometry = withoutThreads(geometry);
+        if (name === "land" && detail === FINE)
+          geometry = openHarbours(geometry, cutGshhgLand(address), cutInlandWater(address));
         geometry = geometry.filter((ring) => ring.length > (isArea ? 3 : 1));
         if (geometry.length > 0)
           layers[name] = { features: [{ type: isArea ? 3 : 2, geometry, tags: {} }] };

@@ -45,8 +45,10 @@ export function* traceShapes(shapes: readonly Shape[], tracing: Tracing): Genera
       const x = xy[i],
         y = xy[i + 1];
       if (i > 0 && i < end) {
-        if (x - lastX < reach && lastX - x < reach && y - lastY < reach && lastY - y < reach)
-          continue;
+        const isNear =
+          x - lastX < reach && lastX - x < reach && y - lastY < reach && lastY - y < reach;
+        // Where a tile was cut, two edges can lie on one straight line. Tilting one would open a sliver.
+        if (isNear && xy[i + 2] !== x && xy[i + 3] !== y) continue;
         // A short cut that stays beyond one edge changes nothing in sight, and keeps an area closed.
         if (
           (x < west && lastX < west && xy[i + 2] < west) ||

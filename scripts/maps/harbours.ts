@@ -3,9 +3,6 @@ import ClipperLib, { type ClipType, type Paths } from "clipper-lib";
 /** Rings in a tile's own units. */
 export type Rings = [number, number][][];
 
-/** These reach well beyond the tile, so that neighbouring tiles judge a harbour alike. */
-type Surroundings = { osmLand: Rings; gshhgLand: Rings; inlandWater: Rings };
-
 const { Clipper, ClipperOffset, EndType, JoinType, JS, PolyFillType, PolyTree, PolyType } =
   ClipperLib;
 const { ctDifference, ctIntersection, ctUnion } = ClipperLib.ClipType;
@@ -13,14 +10,9 @@ const { ctDifference, ctIntersection, ctUnion } = ClipperLib.ClipType;
 /** The two coastlines disagree by about this much everywhere, in tile units of some 8 m. */
 const SLIVER = 10;
 const MIN_AREA = 10_000;
-/** About 10 km². Smaller pieces are often reclaimed land between canals, so they must be wetter. */
-const LARGE_AREA = 150_000;
-const MIN_WET_SHARE = { large: 0.4, small: 0.65 };
+const MIN_WET_SHARE = 0.4;
 
 const toPaths = (rings: Rings): Paths => rings.map((ring) => ring.map(([X, Y]) => ({ X, Y })));
-
-const toRings = (polygons: Paths[]): Rings =>
-  polygons.flat().map((ring) => [...ring, ring[0]].map(({ X, Y }) => [X, Y]));
 
 function grow(paths: Paths, by: number): Paths {
   const offset = new ClipperOffset();
@@ -44,26 +36,22 @@ function combine(operation: ClipType, subject: Paths, clip: Paths): Paths[] {
  * OpenStreetMap's coastline runs across the mouths of some harbours, Sydney's among them. This cuts
  * out what GSHHG calls sea, wherever OpenStreetMap's own lakes and rivers agree that it is wet.
  */
-export function openHarbours(
-  land: Rings,
-  { osmLand, gshhgLand, inlandWater }: Surroundings,
-): Rings {
+export function openHarbours(land: Rings, gshhgLand: Rings, inlandWater: Rings): Rings {
   if (inlandWater.length === 0) return land;
+  const landPaths = toPaths(land);
   const waterPaths = toPaths(inlandWater);
-  const disputed = combine(ctDifference, toPaths(osmLand), toPaths(gshhgLand)).flat();
+  const disputed = combine(ctDifference, landPaths, toPaths(gshhgLand)).flat();
 
   const harbours = combine(ctUnion, grow(grow(disputed, -SLIVER), SLIVER), []).filter((polygon) => {
     const area = JS.AreaOfPolygons(polygon);
     if (area < MIN_AREA) return false;
     const wetPart = combine(ctIntersection, polygon, waterPaths).flat();
-    return JS.AreaOfPolygons(wetPart) > MIN_WET_SHARE[area > LARGE_AREA ? "large" : "small"] * area;
+    return JS.AreaOfPolygons(wetPart) > MIN_WET_SHARE * area;
   });
+  if (harbours.length === 0) return land;
 
   // Grown a little, so that no thread of land is left across the mouth.
-  return toRings(combine(ctDifference, toPaths(land), grow(harbours.flat(), 2)));
-}
-
-/** Cutting a tile leaves threads of no width along its edges, which show once it is enlarged. */
-export function withoutThreads(rings: Rings): Rings {
-  return toRings(combine(ctUnion, toPaths(rings), []));
+  return combine(ctDifference, landPaths, grow(harbours.flat(), 2))
+    .flat()
+    .map((ring) => [...ring, ring[0]].map(({ X, Y }) => [X, Y]));
 }
