@@ -20,6 +20,6 @@ export function readHealthStore(page: Page): Promise<HealthWorkout[]> {
 }
 
 /** Waits, on any screen, until the import has ended. The sample history is one such import. */
-export async function waitForImport(page: Page): Promise<void> {
-  await page.getByTestId("import-ended").waitFor({ state: "attached", timeout: 180_000 });
+export async function waitForImport(page: Page, timeout = 180_000): Promise<void> {
+  await page.getByTestId("import-ended").waitFor({ state: "attached", timeout });
 }
