@@ -18,7 +18,7 @@ export function OnboardingScreen() {
 
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
-      <ScreenBody>
+      <ScreenBody tabIndex={0}>
         <Illustration step={step} />
         <View aria-live="polite" className="min-h-28 gap-1.5 px-1 pt-2">
           <Label role="heading" size="title">
@@ -27,7 +27,7 @@ export function OnboardingScreen() {
           <Label tone="muted">{t(`${step}.message`)}</Label>
         </View>
       </ScreenBody>
-      <View className="w-full max-w-column flex-row flex-wrap items-center gap-2 self-center px-4 pb-4">
+      <View className="w-full max-w-column flex-row flex-wrap items-center justify-end gap-2 self-center px-4 pb-4">
         <View
           accessible
           role="img"

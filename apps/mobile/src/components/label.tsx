@@ -22,13 +22,24 @@ const TONES = {
 
 export type Tone = keyof typeof TONES;
 
-type Props = TextProps & { size?: keyof typeof SIZES; tone?: Tone };
+type Props = TextProps & {
+  size?: keyof typeof SIZES;
+  tone?: Tone;
+  /** In a bar or a control of fixed width. Large text grows less there, as in the system's own bars. */
+  confined?: boolean;
+};
 
 /** All text in the app's chrome. */
-export function Label({ size = "body", tone = "text", className = "", ...text }: Props) {
+export function Label({
+  size = "body",
+  tone = "text",
+  confined = false,
+  className = "",
+  ...text
+}: Props) {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={confined ? 1.3 : 2}
       className={`${SIZES[size]} ${TONES[tone]} ${className}`}
       {...text}
     />

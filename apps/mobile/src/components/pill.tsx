@@ -25,7 +25,7 @@ export function Pill({ label, icon, on, onPress }: Props) {
         className={`flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1.5 ${on ? "border-accent bg-accent" : "border-border bg-card"}`}
       >
         {icon && <Icon name={icon} size={15} tone={tone} />}
-        <Label size="small" tone={tone} className="shrink font-semibold" numberOfLines={1}>
+        <Label size="small" tone={tone} className="shrink font-semibold" numberOfLines={1} confined>
           {label}
         </Label>
       </View>

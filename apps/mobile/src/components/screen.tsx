@@ -38,11 +38,11 @@ export function Screen({ title, subtitle, exit, actions, children }: Props) {
             />
           )}
           <View className="flex-1">
-            <Label role="heading" size={exit ? "heading" : "title"} numberOfLines={2}>
+            <Label role="heading" size={exit ? "heading" : "title"} numberOfLines={2} confined>
               {title}
             </Label>
             {subtitle && (
-              <Label size="small" tone="muted" numberOfLines={2}>
+              <Label size="small" tone="muted" numberOfLines={2} confined>
                 {subtitle}
               </Label>
             )}

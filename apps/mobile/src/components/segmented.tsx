@@ -50,6 +50,7 @@ export function Segmented<Value extends string | number>({
                 tone={tone}
                 className="shrink font-semibold"
                 numberOfLines={1}
+                confined
                 adjustsFontSizeToFit
               >
                 {option.label}

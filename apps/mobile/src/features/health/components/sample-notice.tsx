@@ -25,13 +25,15 @@ export function SampleNotice() {
     );
   if (holdings !== "sample") return null;
   return (
-    <View className="flex-row items-center gap-2.5 rounded-card border border-dashed border-border py-1 pl-3.5">
-      <Icon name="flask-outline" tone="muted" />
-      <View className="flex-1">
-        <Label size="strong">{t("sample.title")}</Label>
-        <Label size="small" tone="muted">
-          {t("sample.message")}
-        </Label>
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2.5 rounded-card border border-dashed border-border py-1 pl-3.5">
+      <View className="max-w-full grow flex-row items-center gap-2.5">
+        <Icon name="flask-outline" tone="muted" />
+        <View className="shrink">
+          <Label size="strong">{t("sample.title")}</Label>
+          <Label size="small" tone="muted">
+            {t("sample.message")}
+          </Label>
+        </View>
       </View>
       <Button
         look="quiet"

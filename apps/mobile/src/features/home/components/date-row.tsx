@@ -30,13 +30,7 @@ export function WeekdayNames({ week }: { week: Period }) {
   return (
     <View aria-hidden className="flex-row">
       {datesIn(week).map((date) => (
-        <Label
-          key={date}
-          size="caption"
-          tone="muted"
-          maxFontSizeMultiplier={1.3}
-          className="flex-1 text-center"
-        >
+        <Label key={date} size="caption" tone="muted" confined className="flex-1 text-center">
           {printDate(date, "ddd")}
         </Label>
       ))}
@@ -82,7 +76,7 @@ export function DateRow({ week, workouts, within = week, selected, today, onSele
                 <Label
                   size={date === today || longest ? "strong" : "body"}
                   tone={longest ? "on-accent" : date === today ? "live" : "text"}
-                  maxFontSizeMultiplier={1.3}
+                  confined
                 >
                   {printDate(date, "D")}
                 </Label>

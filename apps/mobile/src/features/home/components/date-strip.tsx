@@ -40,7 +40,9 @@ export function DateStrip(choice: DateChoice) {
           onPress={() => setJumping(true)}
           className="min-h-11 flex-row items-center gap-1 px-3 active:opacity-60"
         >
-          <Label size="strong">{printDate(selected, t("common:dates.month"))}</Label>
+          <Label size="strong" confined>
+            {printDate(selected, t("common:dates.month"))}
+          </Label>
           <Icon name="chevron-down" size={14} tone="muted" />
         </Pressable>
       </Stepper>

@@ -20,7 +20,7 @@ export function Checkout({ plan: { id, price, trialDays } }: Props) {
       <View className="w-full max-w-column gap-2 self-center px-4 py-3">
         <StoreReply end={end} />
         <Button label={t("purchase")} busy={isBusy} onPress={() => send(id)} />
-        <Label size="small" tone="muted" className="text-center">
+        <Label size="small" tone="muted" confined className="text-center">
           {t(`charge.${charge}`, { days: trialDays, price: t(`prices.${id}`, { price }) })}
         </Label>
       </View>

@@ -26,17 +26,19 @@ export function PlanList({ plans, chosenId, onChoose }: Props) {
               name={isChosen ? "radio-button-on" : "radio-button-off"}
               tone={isChosen ? "accent" : "muted"}
             />
-            <View className="flex-1">
-              <Label size="strong">{t(`plans.${id}`)}</Label>
-              {trialDays > 0 && (
-                <Label size="caption" tone="live">
-                  {t("trial", { days: trialDays })}
-                </Label>
-              )}
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5">
+              <View className="shrink">
+                <Label size="strong">{t(`plans.${id}`)}</Label>
+                {trialDays > 0 && (
+                  <Label size="caption" tone="live">
+                    {t("trial", { days: trialDays })}
+                  </Label>
+                )}
+              </View>
+              <Label size="strong" className="shrink">
+                {t(`prices.${id}`, { price })}
+              </Label>
             </View>
-            <Label size="strong" className="shrink text-right">
-              {t(`prices.${id}`, { price })}
-            </Label>
           </Pressable>
         );
       })}

@@ -76,7 +76,7 @@ function Tool({ icon, label, on, onPress }: ToolProps) {
       className="min-h-12 min-w-11 grow-[0.3] items-center justify-center gap-0.5 px-1 active:opacity-60"
     >
       <Icon name={icon} size={22} />
-      <Label size="caption" tone="muted">
+      <Label size="caption" tone="muted" confined>
         {label}
       </Label>
     </Pressable>

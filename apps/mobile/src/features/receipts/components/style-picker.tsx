@@ -110,6 +110,7 @@ function StyleCard({ choice, children }: { choice: Choice; children: ReactNode }
         <Label
           size="small"
           tone={isChosen ? "accent" : "text"}
+          confined
           className="shrink text-center font-semibold"
         >
           {name}

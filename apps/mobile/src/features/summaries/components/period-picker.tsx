@@ -50,7 +50,7 @@ export function PeriodPicker({ period, today, onKind, onPeriod }: Props) {
         isAtLatest={last >= today}
         onStep={(steps) => onPeriod(shiftPeriod(period, steps))}
       >
-        <Label size="strong" aria-live="polite" className="text-center">
+        <Label size="strong" confined aria-live="polite" className="text-center">
           {name}
         </Label>
       </Stepper>

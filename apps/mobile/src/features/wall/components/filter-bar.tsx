@@ -1,7 +1,7 @@
 import { selectRoutes, type WallFilter, type WallRoute } from "@route-receipt/wall";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { Pill } from "@/src/components/pill";
 
@@ -29,7 +29,12 @@ export function FilterBar({ all, filter, onChange }: Props) {
   );
 
   return (
-    <View className="flex-row gap-1.5">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4"
+      contentContainerClassName="gap-1.5 px-4"
+    >
       <Pill
         icon="location-outline"
         label={inCity ? wording.city(inCity.workout) : t("cities.all")}
@@ -59,6 +64,6 @@ export function FilterBar({ all, filter, onChange }: Props) {
       {sheet === "filter" && (
         <FilterSheet routes={all} filter={filter} onChange={onChange} onClose={close} />
       )}
-    </View>
+    </ScrollView>
   );
 }

@@ -22,13 +22,7 @@ export function Footer({ note, children }: Props) {
 
 export function Hint({ text }: { text: string }) {
   return (
-    <Label
-      size="small"
-      tone="muted"
-      className="shrink"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.4}
-    >
+    <Label size="small" tone="muted" className="shrink" numberOfLines={1} confined>
       {text}
     </Label>
   );

@@ -76,10 +76,10 @@ function Heading({ row }: { row: Extract<GridRow, { kind: "heading" }> }) {
       className="mx-2 flex-row items-end justify-between gap-3 border-b border-border pb-1.5"
       style={{ height: length }}
     >
-      <Label role="heading" size="strong" numberOfLines={1}>
+      <Label role="heading" size="strong" numberOfLines={1} confined>
         {title}
       </Label>
-      <Label size="small" tone="muted" className="shrink" numberOfLines={1}>
+      <Label size="small" tone="muted" className="shrink" numberOfLines={1} confined>
         {useWording().totals(totalsOfRoutes(routes))}
       </Label>
     </View>

@@ -61,7 +61,7 @@ export function PosterSheet({ routes, view, grid, onClose }: Props) {
           ) : preview.data ? (
             <Image
               source={preview.data}
-              alt={t("poster.preview")}
+              accessibilityLabel={t("poster.preview")}
               cachePolicy="none"
               style={{ flex: 1 }}
             />
