@@ -53,7 +53,12 @@ export function SummariesScreen({ route, navigation }: Props) {
           <LockedPeriod kind={kind} />
         </>
       ) : (
-        <PeriodReceipt period={period} typeFilter={typeFilter} header={header} />
+        <PeriodReceipt
+          period={period}
+          typeFilter={typeFilter}
+          header={header}
+          onDate={(chosen) => navigation.setParams({ kind, date: chosen })}
+        />
       )}
     </Screen>
   );

@@ -21,6 +21,7 @@ export const commonStrings = {
     year: "YYYY",
     time: "HH:mm",
   },
+  lastWorkout: "Last workout: {{date}}",
   allTypes: "All",
   unknownCity: "Unknown",
   back: "Back",

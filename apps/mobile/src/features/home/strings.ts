@@ -7,6 +7,7 @@ export const homeStrings = {
   dateWithCount_one: "{{date}}, 1 workout",
   dateWithCount_other: "{{date}}, {{count}} workouts",
   cardTitle: "{{type}} · {{distance}}",
+  startedAt: "at {{time}}",
   daySummary: "Day summary",
   dayTotals_one: "1 workout",
   dayTotals_other: "{{count}} workouts",
@@ -19,7 +20,6 @@ export const homeStrings = {
   rest: {
     today: "Nothing printed yet today",
     other: "A rest day",
-    last: "Last workout: {{date}}",
   },
   damaged_one: "1 workout can't be read",
   damaged_other: "{{count}} workouts can't be read",

@@ -1,19 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
-import { printDate } from "@route-receipt/workout";
 import { useTranslation } from "react-i18next";
 
 import { BlankSlate } from "@/src/components/blank-slate";
 import { Button } from "@/src/components/button";
+import { LastWorkoutButton } from "@/src/features/workouts/components/last-workout-button";
 import { useLatestWorkout } from "@/src/features/workouts/hooks/use-workouts";
 
 import { BlankRoll } from "./blank-roll";
 import type { DateChoice } from "./date-row";
 
 export function EmptyDay({ selected, today, onSelect }: DateChoice) {
-  const { t } = useTranslation(["home", "common"]);
+  const { t } = useTranslation("home");
   const navigation = useNavigation();
   const latest = useLatestWorkout().data;
-  const previous = useLatestWorkout(selected).data;
   if (latest === undefined) return null;
 
   if (latest === null) {
@@ -30,14 +29,7 @@ export function EmptyDay({ selected, today, onSelect }: DateChoice) {
   }
   return (
     <BlankSlate picture={<BlankRoll />} title={t(selected === today ? "rest.today" : "rest.other")}>
-      {previous && (
-        <Button
-          look="secondary"
-          icon="arrow-undo-outline"
-          label={t("rest.last", { date: printDate(previous.localDate, t("common:dates.medium")) })}
-          onPress={() => onSelect(previous.localDate)}
-        />
-      )}
+      <LastWorkoutButton before={selected} onGo={onSelect} />
     </BlankSlate>
   );
 }

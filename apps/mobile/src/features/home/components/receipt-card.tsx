@@ -33,6 +33,7 @@ export function ReceiptCard({ workout }: Props) {
   const title = workout.distanceM
     ? t("cardTitle", { type, distance: printFigure(distanceFigure(workout.distanceM, units)) })
     : type;
+  const start = wallClock(workout.startMs, workout.utcOffsetMinutes);
   const tempo = tempoOf(workout, units);
 
   return (
@@ -47,14 +48,13 @@ export function ReceiptCard({ workout }: Props) {
           style={{ backgroundColor: useTheme().typeColours[workout.type] }}
         />
         <View className="flex-1 gap-1.5">
-          <Label size="heading">{title}</Label>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <Label size="heading">{title}</Label>
+            <Label size="small" tone="muted">
+              {t("startedAt", { time: start.format(t("common:dates.time")) })}
+            </Label>
+          </View>
           <View className="flex-row flex-wrap gap-1.5">
-            <Tag
-              icon="time-outline"
-              label={wallClock(workout.startMs, workout.utcOffsetMinutes).format(
-                t("common:dates.time"),
-              )}
-            />
             <Tag icon="stopwatch-outline" label={printClock(workout.activeSeconds)} />
             {tempo && <Tag icon="speedometer-outline" label={printFigure(tempo)} />}
           </View>
