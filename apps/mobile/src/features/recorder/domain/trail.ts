@@ -6,7 +6,7 @@ import {
   trackFromSegments,
 } from "@route-receipt/workout";
 
-const POINTS_IN_A_PIECE = 300;
+const POINTS_IN_A_PIECE = 32;
 
 /** The route so far. */
 type Trail = {
@@ -17,27 +17,29 @@ type Trail = {
   outlines(): Outline[];
 };
 
+const outlinesOf = (points: RoutePoint[]): Outline[] =>
+  points.length > 1 ? [outlineOf(trackFromSegments([points]))] : [];
+
 export function createTrail(): Trail {
   const segments: RoutePoint[][] = [];
-  const pieces: { points: RoutePoint[]; outline?: Outline }[] = [];
+  const finished: Outline[] = [];
+  let piece: RoutePoint[] = [];
 
   return {
     add(point, opensSegment) {
       if (opensSegment) segments.push([]);
       const segment = segments[segments.length - 1];
-      if (segment.length % POINTS_IN_A_PIECE === 0) pieces.push({ points: segment.slice(-1) });
-      const piece = pieces[pieces.length - 1];
-      piece.points.push(point);
-      piece.outline = undefined;
+      if (segment.length % POINTS_IN_A_PIECE === 0) {
+        finished.push(...outlinesOf(piece));
+        piece = segment.slice(-1);
+      }
+      piece.push(point);
       segment.push(point);
     },
     track: (tail) =>
       trackFromSegments(
         segments.map((points) => (tail && points === segments.at(-1) ? [...points, tail] : points)),
       ),
-    outlines: () =>
-      pieces
-        .filter(({ points }) => points.length > 1)
-        .map((piece) => (piece.outline ??= outlineOf(trackFromSegments([piece.points])))),
+    outlines: () => finished.concat(outlinesOf(piece)),
   };
 }
