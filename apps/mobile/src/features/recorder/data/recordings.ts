@@ -34,16 +34,20 @@ export function readFixes({ db }: Store, sessionId: string): Promise<KeptFix[]> 
 /** One transaction. Once a session is done or failed its workout holds the route, and its fixes go. */
 export function writeSession(
   store: Store,
-  { pauses, ...session }: Session,
+  { id, pauses, ...session }: Session,
   newFixes: readonly KeptFix[] = [],
 ): Promise<void> {
+  // The id stays out of the update: setting it, even to itself, makes SQLite check every fix.
   const row = { ...session, pausesJson: JSON.stringify(pauses) };
   return store.write([], async (db) => {
-    await db.insert(recordings).values(row).onConflictDoUpdate({ target: recordings.id, set: row });
+    await db
+      .insert(recordings)
+      .values({ id, ...row })
+      .onConflictDoUpdate({ target: recordings.id, set: row });
     for (const batch of inBatches(newFixes, FIXES_AT_ONCE))
-      await db.insert(fixes).values(batch.map((fix) => ({ ...fix, recordingId: row.id })));
+      await db.insert(fixes).values(batch.map((fix) => ({ ...fix, recordingId: id })));
     if (row.state === "done" || row.state === "failed")
-      await db.delete(fixes).where(eq(fixes.recordingId, row.id));
+      await db.delete(fixes).where(eq(fixes.recordingId, id));
   });
 }
 
