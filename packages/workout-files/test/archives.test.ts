@@ -103,6 +103,20 @@ and down",Hike,250,1.00,activities/2.tcx.gz,250.0,250.0,1000.0
     ]);
   });
 
+  it("from Strava gives the same distances whatever the order of the list's columns", async () => {
+    const { workouts, skipped } = await readAll({
+      "activities.csv": `Distance,Moving Time,Filename,Activity Type,Elapsed Time,Distance,Activity Date
+5000.0,1500.0,,Run,1600,5.00,"May 3, 2026, 6:30:00 AM"
+8046.7,2400.0,,Run,2400,5.00,"May 4, 2026, 6:30:00 AM"
+"1,640",1800.0,,Swim,1800,1500.0,"May 5, 2026, 6:30:00 AM"
+"5,000",1500.0,,Run,1600,5.00,"May 6, 2026, 6:30:00 AM"
+5000.0,1500.0,,Run,1600,"5,00","May 7, 2026, 6:30:00 AM"
+`,
+    });
+    expect(workouts.map(({ distanceM }) => distanceM)).toEqual([5000, 8046.7, 1500, 5000]);
+    expect(skipped).toMatchObject([{ reason: "damaged", detail: '"5,000" is not a number' }]);
+  });
+
   it("larger than memory allows is read at any offset, backwards too", async () => {
     const bytes = new Uint8Array(40e6);
     bytes.set([1, 2, 3], 131_071);

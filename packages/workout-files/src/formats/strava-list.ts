@@ -27,6 +27,15 @@ function rowsOf(text: string): Row[] {
   );
 }
 
+/**
+ * One distance is in metres, and the other in a unit that the file does not name. Strava puts the
+ * metres second. If a spreadsheet has moved them first, they are many times the other.
+ */
+function metresAmong([first, second]: string[]): number | undefined {
+  const sizeOf = (cell = ""): number => parseFloat(cell.replaceAll(",", ""));
+  return figureIn(sizeOf(first) > 5 * sizeOf(second) ? first : second);
+}
+
 function typedInDraft(row: Row): WorkoutDraft {
   const figure = (heading: string): number | undefined => figureIn(row(heading).at(-1));
   const [date = ""] = row("activity date");
@@ -40,8 +49,7 @@ function typedInDraft(row: Row): WorkoutDraft {
       startMs: start.valueOf(),
       endMs: start.valueOf() + elapsedSeconds * 1000,
       activeSeconds: figure("moving time"),
-      // The first is in a unit that the file does not name.
-      distanceM: figureIn(row("distance")[1]),
+      distanceM: metresAmong(row("distance")),
       energyKcal: figure("calories"),
     },
   );
