@@ -4,6 +4,7 @@ import { join } from "node:path";
 
 import { build } from "esbuild";
 
+import { noticesFor } from "./notices.mjs";
 import { DIST, INPUTS_LIST, ROOT } from "./paths.mjs";
 
 const { outputFiles, metafile } = await build({
@@ -37,4 +38,6 @@ for (const name of readdirSync(DIST).filter((file) => file.endsWith(".js"))) {
   if (!outputFiles.some(({ path }) => path === join(DIST, name)))
     rmSync(join(DIST, name), { force: true });
 }
-writeFileSync(INPUTS_LIST, Object.keys(metafile.inputs).join("\n"));
+const sourcePaths = Object.keys(metafile.inputs);
+writeFileSync(join(DIST, "NOTICES.md"), noticesFor(sourcePaths));
+writeFileSync(INPUTS_LIST, sourcePaths.join("\n"));

@@ -26,6 +26,8 @@ function checkInstall(name: string, specIn: (folder: string) => string): void {
       (entry) => !entry.startsWith("."),
     );
     assert.deepEqual(installed, ["@resvg", "route-receipt"]);
+    const notices = join(folder, "node_modules/route-receipt/apps/cli/dist/NOTICES.md");
+    assert.match(readFileSync(notices, "utf8"), /OPEN FONT LICENSE[^]+GeoNames[^]+## commander/);
 
     const routeReceipt = (command: string): string =>
       run(`npx --no -- route-receipt ${command}`, folder);
