@@ -1,3 +1,5 @@
+import { sleep } from "./sleep";
+
 const SLICE_MS = 24;
 
 /**
@@ -9,7 +11,7 @@ export function createBreather(): (beforeTurn?: () => void) => Promise<void> {
   return async (beforeTurn) => {
     if (performance.now() < sliceEndMs) return;
     beforeTurn?.();
-    await new Promise((resolve) => setTimeout(resolve));
+    await sleep();
     sliceEndMs = performance.now() + SLICE_MS;
   };
 }

@@ -4,6 +4,7 @@ import { store } from "@/db";
 import type { Topic } from "@/db/store";
 
 import { explainFault } from "./faults";
+import { sleep } from "./sleep";
 import { showToast } from "./toast";
 
 /** An import writes many times a second, and screens need not follow every write. */
@@ -41,7 +42,7 @@ async function refresh(topic: Topic): Promise<void> {
   // A first read that is still under way may have missed the write.
   await queryClient.cancelQueries({ queryKey: [topic] });
   await queryClient.invalidateQueries({ queryKey: [topic] });
-  if (topic === "workouts") await new Promise((resolve) => setTimeout(resolve, REFRESH_GAP_MS));
+  if (topic === "workouts") await sleep(REFRESH_GAP_MS);
   refreshing.delete(topic);
   if (run.again) await refresh(topic);
 }

@@ -1,12 +1,10 @@
 import { AppState } from "react-native";
 
-import type { Store, Topic } from "@/db/store";
+import type { Store } from "@/db/store";
 
 import { readFeed } from "./data/read-feed";
 import { createRefresher } from "./refresher";
 import type { WidgetHost } from "./widget-host";
-
-const TOPICS: Topic[] = ["workouts", "settings", "zones"];
 
 /** The one subscriber. It lives outside React, because the system also starts the app with no screen. */
 export function keepWidgetsFresh(store: Store, host: WidgetHost): void {
@@ -14,8 +12,7 @@ export function keepWidgetsFresh(store: Store, host: WidgetHost): void {
   const refresher = createRefresher(async () => host.publish(await readNow()));
 
   host.answerWith?.(readNow);
-  store.onChange((topic) => {
-    if (!TOPICS.includes(topic)) return;
+  store.onChange(() => {
     if (AppState.currentState === "active") refresher.soon();
     else refresher.now();
   });

@@ -1,12 +1,9 @@
 import type { SourceFile } from "@route-receipt/workout-files";
 
+import { blobRanges } from "@/src/lib/blob-ranges";
+
 export function browserFile(file: File): SourceFile {
-  return {
-    name: file.name,
-    size: file.size,
-    read: async (offset, length) =>
-      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-  };
+  return { name: file.name, size: file.size, read: blobRanges(file) };
 }
 
 async function filesUnder(entry: FileSystemEntry): Promise<SourceFile[]> {

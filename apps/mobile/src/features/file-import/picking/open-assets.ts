@@ -1,20 +1,17 @@
 import type { SourceFile } from "@route-receipt/workout-files";
 import type { DocumentPickerAsset } from "expo-document-picker";
-import { File, FileMode } from "expo-file-system";
+import { File } from "expo-file-system";
+
+import { readFileRange } from "@/src/lib/read-file-range";
 
 import type { Selection } from "./selection";
 
 function sourceOf(name: string, file: File): SourceFile {
-  async function read(offset: number, length: number): Promise<Uint8Array> {
-    const handle = file.open(FileMode.ReadOnly);
-    try {
-      handle.offset = offset;
-      return handle.readBytes(length);
-    } finally {
-      handle.close();
-    }
-  }
-  return { name, size: file.size, read };
+  return {
+    name,
+    size: file.size,
+    read: async (offset, length) => readFileRange(file, offset, length),
+  };
 }
 
 /** The picker hands over copies in the cache. They hold whole routes, so they do not stay there. */

@@ -7,9 +7,9 @@ import { type Feed, healthCursors, healthRecords } from "@/db/tables/health";
 import { workouts } from "@/db/tables/workouts";
 import { reportDamage } from "@/src/features/workouts/data/damage";
 import { isAmong } from "@/src/features/workouts/data/rows";
+import { parseJson } from "@/src/lib/parse-json";
 
 import type { HealthWorkout } from "../domain/health-store";
-import { parseJson } from "../domain/parse-json";
 
 export type StoredRecord = { workoutId: string; arrivedMs: number; record: HealthWorkout };
 export type RoutePlan = { workoutId: string; routeDueMs: number | null; routeWithheld: boolean };

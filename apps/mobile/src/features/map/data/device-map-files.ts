@@ -1,22 +1,18 @@
 import type { ReadRange } from "@route-receipt/wall/basemap";
 import { Asset } from "expo-asset";
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
 import worldMap from "@/assets/maps/world.pmtiles";
+import { readFileRange } from "@/src/lib/read-file-range";
+import { sleep } from "@/src/lib/sleep";
 
 import { type MapFiles, PACK_FOLDER } from "./map-files";
 
 function rangesOf(uri: string): ReadRange {
   return async (offset, length) => {
     // A file handle is synchronous, so without this a view's tiles would all decode in one frame.
-    await new Promise((resolve) => setTimeout(resolve));
-    const handle = new File(uri).open(FileMode.ReadOnly);
-    try {
-      handle.offset = offset;
-      return handle.readBytes(length);
-    } finally {
-      handle.close();
-    }
+    await sleep();
+    return readFileRange(new File(uri), offset, length);
   };
 }
 

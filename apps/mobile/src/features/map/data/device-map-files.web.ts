@@ -1,7 +1,7 @@
-import type { ReadRange } from "@route-receipt/wall/basemap";
 import { Asset } from "expo-asset";
 
 import worldMap from "@/assets/maps/world.pmtiles";
+import { blobRanges } from "@/src/lib/blob-ranges";
 
 import { type MapFiles, PACK_FOLDER, type PackFile } from "./map-files";
 
@@ -9,11 +9,6 @@ const PARTIAL_CONTENT = 206;
 
 /** Set if the server ignored a range and sent everything, so that it does so only once. */
 let wholeWorld: Promise<Blob> | null = null;
-
-function rangesOf(blob: Blob): ReadRange {
-  return async (offset, length) =>
-    new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
-}
 
 async function packFolder(): Promise<FileSystemDirectoryHandle> {
   const root = await navigator.storage.getDirectory();
@@ -30,7 +25,7 @@ export const deviceMapFiles: MapFiles = {
       wholeWorld = response.blob();
       wholeWorld.catch(() => (wholeWorld = null));
     }
-    return rangesOf(await wholeWorld)(offset, length);
+    return blobRanges(await wholeWorld)(offset, length);
   },
 
   async listPacks() {
@@ -38,7 +33,7 @@ export const deviceMapFiles: MapFiles = {
     for await (const entry of (await packFolder()).values()) {
       if (!(entry instanceof FileSystemFileHandle)) continue;
       const file = await entry.getFile();
-      packs.push({ name: file.name, sizeBytes: file.size, read: rangesOf(file) });
+      packs.push({ name: file.name, sizeBytes: file.size, read: blobRanges(file) });
     }
     return packs;
   },
@@ -46,7 +41,7 @@ export const deviceMapFiles: MapFiles = {
   openPicked({ file, uri }) {
     if (!file) throw new Error("The picker gave no file");
     return {
-      read: rangesOf(file),
+      read: blobRanges(file),
       async keep(name) {
         const folder = await packFolder();
         const handle = await folder.getFileHandle(name, { create: true });

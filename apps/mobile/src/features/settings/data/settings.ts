@@ -3,6 +3,7 @@ import { getCalendars, getLocales } from "expo-localization";
 
 import type { Store } from "@/db/store";
 import { settings } from "@/db/tables/settings";
+import { parseJson } from "@/src/lib/parse-json";
 
 import { type Settings, settingsSchema } from "../domain/settings";
 
@@ -25,12 +26,11 @@ export function defaultSettings(): Settings {
   };
 }
 
+/** A damaged setting falls back to its default, and costs no other. */
 function parseSetting(name: string, valueJson: string): Partial<Settings> {
-  try {
-    return settingsSchema.partial().parse({ [name]: JSON.parse(valueJson) });
-  } catch {
-    return {}; // A damaged setting falls back to its default, and costs no other.
-  }
+  if (!Object.hasOwn(settingsSchema.shape, name)) return {};
+  const value = parseJson<unknown>(settingsSchema.shape[name as keyof Settings], valueJson);
+  return value === null ? {} : { [name]: value };
 }
 
 export async function readSettings({ db }: Store): Promise<Settings> {

@@ -11,6 +11,8 @@ import {
   StrokeJoin,
 } from "@shopify/react-native-skia";
 
+import { sleep } from "@/src/lib/sleep";
+
 /** How long painting may hold the JavaScript thread before touches and React get a turn. */
 const SLICE_MS = 16;
 
@@ -40,7 +42,7 @@ export async function paintImage(drawing: Drawing, job: Job): Promise<SkImage> {
     for (let sliceEndMs = performance.now() + SLICE_MS; !steps.next().done;) {
       if (performance.now() < sliceEndMs) continue;
       onSlice?.(() => surface.makeImageSnapshot());
-      await new Promise((resume) => setTimeout(resume));
+      await sleep();
       if (signal?.aborted) throw new Error("The painting was called off.");
       sliceEndMs = performance.now() + SLICE_MS;
     }

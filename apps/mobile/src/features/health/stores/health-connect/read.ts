@@ -7,6 +7,8 @@ import {
 } from "react-native-health-connect";
 import { z } from "zod";
 
+import { parseJson } from "@/src/lib/parse-json";
+
 import { mayReadEnergy } from "./access";
 import {
   describeSession,
@@ -22,7 +24,6 @@ import {
   type RouteAnswer,
   type WorkoutPage,
 } from "../../domain/health-store";
-import { parseJson } from "../../domain/parse-json";
 
 /** Small, because each session arrives with its whole route. */
 const PAGE_SIZE = 20;

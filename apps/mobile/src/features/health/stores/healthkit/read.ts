@@ -9,10 +9,11 @@ import type {
 } from "@kingstinct/react-native-healthkit/types";
 import { z } from "zod";
 
+import { parseJson } from "@/src/lib/parse-json";
+
 import { readEarliestSharedMs } from "./access";
 import { describeWorkout, trackOf } from "./describe";
 import { HealthBusyError, type RouteAnswer, type WorkoutPage } from "../../domain/health-store";
-import { parseJson } from "../../domain/parse-json";
 
 const PAGE_SIZE = 200;
 
