@@ -24,4 +24,4 @@ export { heatCeiling } from "./views/heat-scale";
 export { drawHighlight } from "./views/highlight";
 export { drawHeatKey, HEAT_KEY_SIZE } from "./views/keys";
 export * from "./views/sheet";
-export { printDistance } from "./wording";
+export { printRoundDistance } from "./wording";

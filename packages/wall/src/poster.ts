@@ -14,7 +14,7 @@ import { heatCeiling } from "./views/heat-scale";
 import { drawHeatKey, drawTypeKey, HEAT_KEY_SIZE } from "./views/keys";
 import { frameRound } from "./views/panels";
 import { drawSheet } from "./views/sheet";
-import { printDistance, WORDING } from "./wording";
+import { printRoundDistance, WORDING } from "./wording";
 
 /** In points. */
 export const POSTER_SIZE: Size = { width: 600, height: 800 };
@@ -112,9 +112,9 @@ function* drawFigures(routes: readonly WallRoute[], { theme, units }: PosterOpti
   const hours = activeSeconds / 3600;
   const figures = [
     [WORDING.labels.routes, printNumber(count)],
-    [WORDING.labels.distance, printDistance(distanceM, units)],
+    [WORDING.labels.distance, printRoundDistance(distanceM, units)],
     [WORDING.labels.time, hours < 10 ? printClock(activeSeconds) : `${printNumber(hours)} h`],
-    ...(count > 1 ? [[WORDING.labels.longest, printDistance(longestM, units)]] : []),
+    ...(count > 1 ? [[WORDING.labels.longest, printRoundDistance(longestM, units)]] : []),
   ];
   let x = MARGIN;
   for (const [label, value] of figures) {

@@ -1,6 +1,5 @@
 import {
-  distanceFigure,
-  printFigure,
+  printDistance,
   printNumber,
   type Totals,
   TYPE_NAMES,
@@ -21,10 +20,10 @@ export const WORDING = {
 } as const;
 
 /** Tenths matter for one route, and are noise for a decade. */
-export function printDistance(distanceM: number, units: Units): string {
-  return printFigure(distanceFigure(distanceM, units, distanceM < 100_000 ? 1 : 0));
+export function printRoundDistance(distanceM: number, units: Units): string {
+  return printDistance(distanceM, units, distanceM < 100_000 ? 1 : 0);
 }
 
 export function printTotals({ count, distanceM }: Totals, units: Units): string {
-  return `${WORDING.routes(count)} · ${printDistance(distanceM, units)}`;
+  return `${WORDING.routes(count)} · ${printRoundDistance(distanceM, units)}`;
 }

@@ -29,6 +29,10 @@ export function distanceFigure(distanceM: number, units: Units, decimals = 2): F
   return { value: printNumber(distanceM / METRES_PER_UNIT[units], decimals), unit: units };
 }
 
+export function printDistance(distanceM: number, units: Units, decimals?: number): string {
+  return printFigure(distanceFigure(distanceM, units, decimals));
+}
+
 export function heightFigure(heightM: number, units: Units): Figure {
   return units === "km"
     ? { value: printNumber(heightM), unit: "m" }

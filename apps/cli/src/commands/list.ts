@@ -1,6 +1,6 @@
 import {
-  distanceFigure,
   printClock,
+  printDistance,
   printFigure,
   tempoOf,
   totalsOf,
@@ -46,7 +46,7 @@ function lineOf(workout: Workout, units: Units): string {
   return [
     wallClock(workout.startMs, workout.utcOffsetMinutes).format("YYYY-MM-DD HH:mm"),
     type.padEnd(10),
-    (distanceM === null ? "" : printFigure(distanceFigure(distanceM, units))).padStart(9),
+    (distanceM === null ? "" : printDistance(distanceM, units)).padStart(9),
     printClock(activeSeconds).padStart(8),
     (tempo ? printFigure(tempo) : "").padStart(10),
     [cityName, duplicateOf && "(duplicate, not counted)"].filter(Boolean).join(" "),
@@ -59,7 +59,7 @@ function tableOf({ workouts }: History, units: Units): string {
   const { count, distanceM, activeSeconds } = totalsOf(workouts);
   const total = [
     `${count} ${count === 1 ? "workout" : "workouts"}`,
-    printFigure(distanceFigure(distanceM, units)),
+    printDistance(distanceM, units),
     printClock(activeSeconds),
   ];
   return [...workouts.map((workout) => lineOf(workout, units)), "", total.join(", ")].join("\n");

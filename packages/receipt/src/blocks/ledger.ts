@@ -1,6 +1,6 @@
 import {
-  distanceFigure,
   printClock,
+  printDistance,
   printFigure,
   tempoOf,
   totalsByType,
@@ -29,7 +29,7 @@ function typeBlock(
     const name = `${words.types[type]} ${filledIn(words.entries.times, { number: count })}`;
     const time = printClock(activeSeconds);
     const tempo = tempoOf(effort, units);
-    roll.pair(name, distanceM > 0 ? printFigure(distanceFigure(distanceM, units)) : time, { font });
+    roll.pair(name, distanceM > 0 ? printDistance(distanceM, units) : time, { font });
     if (distanceM > 0)
       roll.inset(24, 0, () =>
         roll.line(tempo ? `${time} @ ${printFigure(tempo)}` : time, FONTS.note),

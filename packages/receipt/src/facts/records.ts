@@ -1,10 +1,10 @@
 import {
   addDays,
-  distanceFigure,
   heightFigure,
   type LocalDate,
   printClock,
   printDate,
+  printDistance,
   printFigure,
   streakOn,
   type Workout,
@@ -44,7 +44,7 @@ export function recordsOf({ workouts, byDate, words, units }: PeriodFacts): Peri
     ...record(
       farthest,
       (it) => it.distanceM,
-      (m) => printFigure(distanceFigure(m, units)),
+      (m) => printDistance(m, units),
     ),
     ...record(longest, (it) => it.activeSeconds, printClock),
     ...record(

@@ -5,7 +5,7 @@ import { lettering } from "../drawing/lettering";
 import type { Drawing } from "../drawing/marks";
 import { type Look, WALL_PALETTES } from "../look";
 import { totalsOfRoutes, type WallRoute } from "../routes";
-import { printDistance, printTotals } from "../wording";
+import { printRoundDistance, printTotals } from "../wording";
 import { cellSpanM, type GridOptions, type GridSection, gridSections, traceCell } from "./grid";
 
 /** Under this side, in points, a cell's date and distance would be too small even in print. */
@@ -117,7 +117,7 @@ function* drawCell(
 
   const height = Math.min(16, side * 0.125);
   const setting = { x: side / 2, height, align: "centre" } as const;
-  yield lettering(printDistance(workout.distanceM ?? 0, units), ink, {
+  yield lettering(printRoundDistance(workout.distanceM ?? 0, units), ink, {
     ...setting,
     y: side * 0.95,
   });

@@ -15,3 +15,7 @@ export function pausesBetween(events: readonly ClockEvent[]): Pause[] {
   }
   return pauses;
 }
+
+export function pausedMsIn(pauses: readonly Pause[]): number {
+  return pauses.reduce((total, { startMs, endMs }) => total + endMs - startMs, 0);
+}

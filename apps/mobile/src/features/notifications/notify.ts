@@ -1,4 +1,4 @@
-import { distanceFigure, printClock, printFigure, type Workout } from "@route-receipt/workout";
+import { printClock, printDistance, type Workout } from "@route-receipt/workout";
 
 import { store } from "@/db";
 import { readSettings } from "@/src/features/settings/data/settings";
@@ -16,7 +16,7 @@ export async function notifyOfWorkout({
   try {
     if ((await notifier.readAccess()) !== "granted") return;
     const { units } = await readSettings(store);
-    const distance = distanceM ? [printFigure(distanceFigure(distanceM, units))] : [];
+    const distance = distanceM ? [printDistance(distanceM, units)] : [];
     await notifier.post({
       workoutId: id,
       title: i18n.t("notifications:title", { type: i18n.t(`types.${type}`) }),

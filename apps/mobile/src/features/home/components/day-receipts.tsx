@@ -1,11 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  distanceFigure,
-  printClock,
-  printFigure,
-  totalsOf,
-  wallClock,
-} from "@route-receipt/workout";
+import { printClock, printDistance, totalsOf, wallClock } from "@route-receipt/workout";
 import { useTranslation } from "react-i18next";
 
 import { Fault } from "@/src/components/blank-slate";
@@ -31,7 +25,7 @@ export function DayReceipts(choice: DateChoice) {
   const { count, distanceM, activeSeconds } = totalsOf(workouts);
   const totals = [
     t("dayTotals", { count }),
-    distanceM > 0 && printFigure(distanceFigure(distanceM, units)),
+    distanceM > 0 && printDistance(distanceM, units),
     printClock(activeSeconds),
   ];
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import {
-  distanceFigure,
   printClock,
+  printDistance,
   printFigure,
   tempoOf,
   wallClock,
@@ -31,7 +31,7 @@ export function ReceiptCard({ workout }: Props) {
 
   const type = t(`common:types.${workout.type}`);
   const title = workout.distanceM
-    ? t("cardTitle", { type, distance: printFigure(distanceFigure(workout.distanceM, units)) })
+    ? t("cardTitle", { type, distance: printDistance(workout.distanceM, units) })
     : type;
   const start = wallClock(workout.startMs, workout.utcOffsetMinutes);
   const tempo = tempoOf(workout, units);

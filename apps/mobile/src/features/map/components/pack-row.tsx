@@ -1,4 +1,4 @@
-import { distanceFigure, printFigure, printNumber } from "@route-receipt/workout";
+import { distanceFigure, printDistance, printNumber } from "@route-receipt/workout";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -24,7 +24,7 @@ export function PackRow({ pack: { name: fileName, sizeBytes, facts }, isShown, o
     ? t("details", {
         schema: t(`schemas.${facts.schema}`),
         width: distanceFigure(facts.widthM, units, 0).value,
-        height: printFigure(distanceFigure(facts.heightM, units, 0)),
+        height: printDistance(facts.heightM, units, 0),
         megabytes: printNumber(sizeBytes / 1e6, 1),
       })
     : t("unreadable");

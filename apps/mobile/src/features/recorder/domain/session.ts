@@ -1,4 +1,4 @@
-import { isRouteType, type Pause, type WorkoutType } from "@route-receipt/workout";
+import { isRouteType, type Pause, pausedMsIn, type WorkoutType } from "@route-receipt/workout";
 
 /** The recorder is idle when no session is recording, paused or saving. */
 export const SESSION_STATES = ["recording", "paused", "saving", "done", "failed"] as const;
@@ -87,8 +87,7 @@ export function advance(session: Session, event: SessionEvent, atMs: number): Se
 }
 
 export function activeMsAt({ startMs, stoppedMs, pauses }: Session, nowMs: number): number {
-  const pausedMs = pauses.reduce((total, pause) => total + pause.endMs - pause.startMs, 0);
-  return (stoppedMs ?? nowMs) - startMs - pausedMs;
+  return (stoppedMs ?? nowMs) - startMs - pausedMsIn(pauses);
 }
 
 /** How many pauses came before a moment, or null if the timer was not running then. */

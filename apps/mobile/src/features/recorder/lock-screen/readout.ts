@@ -1,8 +1,8 @@
 import {
-  distanceFigure,
   type Effort,
   isRouteType,
   printClock,
+  printDistance,
   printFigure,
   tempoOf,
   type Units,
@@ -46,7 +46,7 @@ export function readoutOf(session: Session, progress: Progress): Readout {
   const activeMs = activeMsAt(session, nowMs);
   const tempo = recentEffort && !isPaused ? tempoOf(recentEffort, units) : null;
   const figures = [
-    { label: t("distance"), text: printFigure(distanceFigure(distanceM, units)) },
+    { label: t("distance"), text: printDistance(distanceM, units) },
     { label: t(type === "ride" ? "speed" : "pace"), text: tempo ? printFigure(tempo) : NO_FIGURE },
   ];
   return {

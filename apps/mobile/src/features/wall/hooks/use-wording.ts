@@ -1,4 +1,4 @@
-import { printDistance } from "@route-receipt/wall";
+import { printRoundDistance } from "@route-receipt/wall";
 import { printDate, printNumber, type Totals, type Workout } from "@route-receipt/workout";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +10,7 @@ export function useWording() {
   const { units } = useSettings();
   const routes = (count: number) => t("routes", { count, number: printNumber(count) });
   const distance = ({ distanceM }: Pick<Workout, "distanceM">) =>
-    printDistance(distanceM ?? 0, units);
+    printRoundDistance(distanceM ?? 0, units);
   const city = ({ cityName }: Pick<Workout, "cityName">) => cityName ?? t("common:unknownCity");
   return {
     routes,

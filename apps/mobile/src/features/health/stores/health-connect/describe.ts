@@ -1,4 +1,9 @@
-import { type Track, trackFromSegments, type WorkoutType } from "@route-receipt/workout";
+import {
+  pausedMsIn,
+  type Track,
+  trackFromSegments,
+  type WorkoutType,
+} from "@route-receipt/workout";
 import { ExerciseSegmentType, ExerciseType, type RecordResult } from "react-native-health-connect";
 
 import type { HealthWorkout, RouteAnswer } from "../../domain/health-store";
@@ -59,7 +64,6 @@ export function describeSession(session: Session, totals: Totals): HealthWorkout
       startMs: Date.parse(startTime),
       endMs: Date.parse(endTime),
     }));
-  const pausedMs = pauses.reduce((sum, pause) => sum + pause.endMs - pause.startMs, 0);
   const offsetSeconds = session.startZoneOffset?.totalSeconds;
 
   return {
@@ -75,7 +79,9 @@ export function describeSession(session: Session, totals: Totals): HealthWorkout
       utcOffsetMinutes: offsetSeconds === undefined ? undefined : offsetSeconds / 60,
       // Many apps write no pauses at all. A session of theirs states no active time, and its track does.
       activeSeconds:
-        pauses.length > 0 || ownSourceId ? (endMs - startMs - pausedMs) / 1000 : undefined,
+        pauses.length > 0 || ownSourceId
+          ? (endMs - startMs - pausedMsIn(pauses)) / 1000
+          : undefined,
       ...totals,
       indoor: INDOOR_TYPE_OF.has(session.exerciseType),
     },
