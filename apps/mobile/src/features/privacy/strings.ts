@@ -1,3 +1,5 @@
+import policy from "@/assets/policy/privacy-policy.json";
+
 export const privacyStrings = {
   title: "Privacy zones",
   count_zero: "None yet",
@@ -50,16 +52,6 @@ export const privacyStrings = {
     hide: "Hide",
     show: "Leave visible",
   },
-  policy: {
-    title: "Privacy policy",
-    paragraphs: [
-      "Route Receipt has no account, server, adverts or analytics. Its maker receives nothing from it.",
-      "Workouts, routes, privacy zones and settings are kept on this device, and in the device's own backup if you have that on.",
-      "The app reads workouts and routes from your health store to print them. It writes only the workouts that you record here.",
-      "Your location is used while you record, and to show where you are on the privacy zone map. To name a city, a route's start is rounded to about a kilometre and sent to the phone's own geocoder, run by Apple or Google.",
-      "Purchases are handled by the App Store or Google Play. The app learns which plan you have, and never your name or payment details.",
-      "A picture or file leaves the device only when you share it. A backup holds your routes whole; everything else is cut around your privacy zones.",
-      "To remove it all, choose Erase the app's data in Profile.",
-    ],
-  },
+  // A file of its own, because Android also shows it without JavaScript.
+  policy,
 } as const;

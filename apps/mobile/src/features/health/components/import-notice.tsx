@@ -21,7 +21,7 @@ function Progress({ label, percent }: ProgressProps) {
       aria-valuenow={percent}
       className="gap-2"
     >
-      <Label size="small" className="tabular-nums">
+      <Label size="small" style={{ fontVariant: ["tabular-nums"] }}>
         {label}
       </Label>
       <View className="h-1 overflow-hidden rounded-full bg-raised">
