@@ -28,6 +28,8 @@ export async function withPhone<Result>(
       ...options,
     });
     context.setDefaultTimeout(120_000);
+    // tsx wraps named functions in this helper, those that are sent to the page included.
+    await context.addInitScript("globalThis.__name = (named) => named");
     const page = await context.newPage();
     page.on("pageerror", (error) => console.error(error));
     return await drive(page);

@@ -16,8 +16,8 @@ export function SuggestionRow({ place, onShow }: Props) {
   const words = { city: place.cityName ?? t("common:unknownCity"), count: place.workoutCount };
   return (
     <Row
-      title={words.city}
-      detail={t("suggestions.workouts", words)}
+      detail={words.city}
+      title={t("suggestions.workouts", words)}
       trailing={
         <View className="flex-row items-center gap-1">
           <IconButton label={t("suggestions.show", words)} icon="map-outline" onPress={onShow} />

@@ -55,7 +55,7 @@ export function HoldToEnd({ onEnd }: { onEnd: () => void }) {
         ]}
       />
       <Icon name="stop" tone="error" size={18} />
-      <Label size="strong" tone="error" className="shrink text-center">
+      <Label size="strong" tone="error" confined className="shrink text-center">
         {t("holdToEnd")}
       </Label>
     </Pressable>

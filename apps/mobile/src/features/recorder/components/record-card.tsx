@@ -55,10 +55,10 @@ function LiveCard({ live, onOpen }: { live: Live; onOpen: () => void }) {
           <Icon name={TYPE_ICONS[type]} tone="on-live" />
         </View>
         <View className="flex-1">
-          <Label size="caption" tone="live">
+          <Label size="caption" tone="live" confined>
             {status}
           </Label>
-          <Label size="heading" style={{ fontVariant: ["tabular-nums"] }}>
+          <Label size="heading" confined style={{ fontVariant: ["tabular-nums"] }}>
             {figures}
           </Label>
         </View>

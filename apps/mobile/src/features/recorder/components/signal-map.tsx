@@ -31,7 +31,7 @@ export const SignalMap = memo(function SignalMap({ routes, fix, reception }: Pro
         className="pointer-events-none absolute left-2 top-2 flex-row items-center gap-1.5 rounded-full border border-border bg-page px-2.5 py-1"
       >
         <Icon name="navigate" size={13} tone={TONES[reception]} />
-        <Label size="caption" tone={TONES[reception]}>
+        <Label size="caption" tone={TONES[reception]} confined>
           {t(`reception.${reception}`)}
         </Label>
       </View>
