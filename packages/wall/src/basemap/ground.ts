@@ -24,7 +24,8 @@ export function* drawGround(
 
   for (const spread of spreads) {
     yield {
-      clip: rectInSight(spread.bounds, viewport),
+      // The world needs no clip, and resvg drops large shapes from a clip inside another.
+      clip: spread.schema.id === "world" ? undefined : rectInSight(spread.bounds, viewport),
       marks: drawSpread(spread, viewport, theme),
     };
   }

@@ -41,7 +41,8 @@ export function heatColour(share: number, theme: WallTheme): string {
 /** The counts to print under the ramp: both ends, and the round numbers that have room between. */
 export function heatTicks(ceiling: number): number[] {
   const between = ceiling <= 20 ? [2, 5] : [10, 100, 1000];
-  return [1, ...between.filter((count) => heatShare(count, ceiling) < 0.71), ceiling];
+  const room = ceiling < 100 ? 0.71 : 0.62;
+  return [1, ...between.filter((count) => heatShare(count, ceiling) < room), ceiling];
 }
 
 /** An estimate from an even sample, so that ten years cost no more than one. */
