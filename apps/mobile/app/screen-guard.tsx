@@ -1,9 +1,12 @@
 import { useQueryErrorResetBoundary } from "@tanstack/react-query";
 import { type ReactElement, Suspense } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Fault, Waiting } from "@/src/components/blank-slate";
+import { Button } from "@/src/components/button";
+import { navigator } from "@/src/lib/routes";
 
 type Props = { children: ReactElement };
 
@@ -17,9 +20,14 @@ function ScreenGuard({ children }: Props) {
 }
 
 function ScreenFault({ error, resetErrorBoundary }: FallbackProps) {
+  const { t } = useTranslation();
   return (
     <View className="flex-1 bg-page">
-      <Fault error={error} onRetry={resetErrorBoundary} />
+      <Fault error={error} onRetry={resetErrorBoundary}>
+        {navigator.canGoBack() && (
+          <Button look="quiet" label={t("back")} onPress={navigator.goBack} />
+        )}
+      </Fault>
     </View>
   );
 }

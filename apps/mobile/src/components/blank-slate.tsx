@@ -40,9 +40,9 @@ export function Waiting() {
   );
 }
 
-type FaultProps = { title?: string; error: unknown; onRetry?: () => void };
+type FaultProps = { title?: string; error: unknown; onRetry?: () => void; children?: ReactNode };
 
-export function Fault({ title, error, onRetry }: FaultProps) {
+export function Fault({ title, error, onRetry, children }: FaultProps) {
   const { t } = useTranslation();
   return (
     <BlankSlate
@@ -51,6 +51,7 @@ export function Fault({ title, error, onRetry }: FaultProps) {
       message={explainFault(error)}
     >
       {onRetry && <Button look="secondary" label={t("retry")} onPress={onRetry} />}
+      {children}
     </BlankSlate>
   );
 }
