@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-export type Launch = {
+type Launch = {
   path?: string;
   history?: "sample" | "empty";
   onboarded?: boolean;

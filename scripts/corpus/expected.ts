@@ -25,7 +25,7 @@ export type HistoryReference = {
   totalsByLocalYear: Record<string, { count: number; deviceDistanceM: number }>;
 };
 
-export type FileReference =
+type FileReference =
   | (Reference & { format: "gpx" | "tcx" | "fit" })
   | { format: "apple-health-xml"; workouts: Reference[] }
   | HistoryReference;

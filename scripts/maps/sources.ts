@@ -18,7 +18,7 @@ export type GeoName = {
 
 export const GSHHG_LEVELS = { land: 1, lake: 2, islandInLake: 3, antarctica: 5 } as const;
 
-export function featureOf(geometry: Geometry): Feature {
+function featureOf(geometry: Geometry): Feature {
   return { type: "Feature", properties: {}, geometry };
 }
 

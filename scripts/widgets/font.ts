@@ -9,7 +9,7 @@ import { FONT_NAMES, MEASURES } from "@/src/features/widgets/slips/stationery";
 
 export const WIDGET_ASSETS = join(import.meta.dirname, "../../apps/mobile/assets/widgets");
 
-export type Weight = keyof typeof FONT_NAMES;
+type Weight = keyof typeof FONT_NAMES;
 
 export const WEIGHTS = Object.keys(FONT_NAMES) as Weight[];
 export const fontFileOf = (weight: Weight): string =>

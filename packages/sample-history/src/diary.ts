@@ -16,7 +16,7 @@ export type Entry = {
 };
 
 /** The morning's entry, then the evening's. */
-export type Day = { city: City; entries: Entry[] };
+type Day = { city: City; entries: Entry[] };
 
 /** Today first. Every screen opens on these days, so they are chosen rather than drawn. */
 const LATEST_DAYS: Entry[][] = [

@@ -21,7 +21,7 @@ export type PlannedWorkout = {
   drawTrack: (() => Track) | null;
 };
 
-export type SampleOptions = {
+type SampleOptions = {
   nowMs: number;
   count?: number;
   /** The time between two route points. */

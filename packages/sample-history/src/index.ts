@@ -1,7 +1,1 @@
-export {
-  draftOf,
-  type PlannedWorkout,
-  sampleHistory,
-  type SampleOptions,
-  standardHistory,
-} from "./history";
+export { draftOf, type PlannedWorkout, sampleHistory, standardHistory } from "./history";

@@ -1,11 +1,7 @@
 export * from "./camera";
 export * from "./drawing/marks";
 export { writeSvg } from "./drawing/svg";
-export { traceOutline } from "./drawing/trace";
-export { lettering, letteringWidth } from "./drawing/lettering";
 export * from "./hit";
-export type { Cluster } from "./layout/clusters";
-export { frameRoutes } from "./layout/framing";
 export {
   CLOSEST_SCALE,
   composeSheet,
@@ -19,7 +15,6 @@ export * from "./poster";
 export * from "./routes";
 export * from "./views/coloured-routes";
 export * from "./views/grid";
-
 export { heatCeiling } from "./views/heat-scale";
 export { drawHighlight } from "./views/highlight";
 export { drawHeatKey, HEAT_KEY_SIZE } from "./views/keys";

@@ -6,7 +6,7 @@ export type WallView = (typeof WALL_VIEWS)[number];
 export type WallTheme = "light" | "dark";
 export type Look = { theme: WallTheme; units: Units };
 
-export type Palette = {
+type Palette = {
   paper: string;
   ink: string;
   faint: string;

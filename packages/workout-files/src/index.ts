@@ -1,3 +1,3 @@
-export { type Finding, type Found, type ReadOptions, readWorkoutFiles } from "./read";
-export { explainSkip, type Skip, SKIP_WORDING, type SkipReason } from "./skips";
+export { type Found, type ReadOptions, readWorkoutFiles } from "./read";
+export { explainSkip, type Skip, type SkipReason } from "./skips";
 export { fileFromBytes, type SourceFile } from "./source-file";

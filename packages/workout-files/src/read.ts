@@ -8,7 +8,7 @@ import { walk } from "./walk";
 
 /** Only a workout from a backup has `typeChosen`. */
 export type Found = SettledWorkout & Partial<BackedUp> & { file: string };
-export type Finding = Found | Skip;
+type Finding = Found | Skip;
 
 export type ReadOptions = {
   /** Ends the reading quietly, in the middle of a file too. */

@@ -14,7 +14,7 @@ import type { Reading } from "./reading";
 import { skipFor, Unreadable } from "./skips";
 import { sniff, SNIFF_BYTES } from "./sniff";
 
-export type Walk = {
+type Walk = {
   hasRouteAlready: (sourceId: string) => boolean;
   /** Awaited between files, which may come from memory with no read to wait for. */
   checkIn: () => Promise<void>;

@@ -1,10 +1,7 @@
 import { groupBy } from "./totals";
 import type { Workout } from "./workout";
 
-export type Contender = Pick<
-  Workout,
-  "id" | "type" | "startMs" | "endMs" | "hasRoute" | "distanceStated"
->;
+type Contender = Pick<Workout, "id" | "type" | "startMs" | "endMs" | "hasRoute" | "distanceStated">;
 
 const elapsedMs = ({ startMs, endMs }: Contender): number => endMs - startMs;
 const overlapMs = (a: Contender, b: Contender): number =>

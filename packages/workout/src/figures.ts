@@ -12,7 +12,7 @@ export const MIN_MEASURABLE_M = 10;
 /** A number and its unit, kept apart because they are often set in different type. */
 export type Figure = { value: string; unit: string };
 
-export type Tempo = Figure & { kind: "pace" | "speed" };
+type Tempo = Figure & { kind: "pace" | "speed" };
 
 export type Effort = { type: WorkoutType; distanceM: number | null; activeSeconds: number };
 

@@ -33,8 +33,8 @@ export type WorkoutDraft = ZoneHints & {
 export type Route = { track: Track; outline: Outline; splits: Record<Units, Split[]> };
 export type SettledWorkout = { workout: Workout; route: Route | null };
 
-export type Refusal = "plannedRoute" | "noTimes" | "tooManyPoints";
-export type Settlement = SettledWorkout | { refused: Refusal };
+type Refusal = "plannedRoute" | "noTimes" | "tooManyPoints";
+type Settlement = SettledWorkout | { refused: Refusal };
 
 /** A shorter track is a phone lying on a table. */
 const MIN_ROUTE_M = 5;

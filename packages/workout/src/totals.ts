@@ -10,7 +10,7 @@ export type Totals = {
   climbM: number | null;
 };
 
-export type TypeTotals = Totals & {
+type TypeTotals = Totals & {
   type: WorkoutType;
   /** Time and distance of the workouts that have a distance: give it to `tempoOf`. */
   effort: Effort;

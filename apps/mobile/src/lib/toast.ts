@@ -1,6 +1,6 @@
 import { createSignal } from "./signal";
 
-export type Toast = { message: string; action?: { label: string; onPress: () => void } };
+type Toast = { message: string; action?: { label: string; onPress: () => void } };
 
 export const shownToast = createSignal<Toast | null>(null);
 

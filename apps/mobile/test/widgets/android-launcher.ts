@@ -4,7 +4,7 @@ import { createRequire } from "node:module";
 
 import type { Size } from "@route-receipt/wall";
 
-export type AndroidNode = { type: string; props: Record<string, unknown>; children: AndroidNode[] };
+type AndroidNode = { type: string; props: Record<string, unknown>; children: AndroidNode[] };
 type Drawn = Record<"light" | "dark", AndroidNode>;
 type Task = (event: object) => Promise<void>;
 

@@ -4,7 +4,7 @@ import { TOOTH_WIDTH, tornOutline } from "./tear";
 import { flecks, headWear, type Layer, TILES, wanderingStops, wash } from "./textures";
 import { type DrawingNode, node } from "../drawing";
 
-export type Finish = Layer | DrawingNode;
+type Finish = Layer | DrawingNode;
 
 export function tornSheet({ height, random }: Sheet): string {
   return tornOutline(PAPER_WIDTH, height, TOOTH_WIDTH, random);

@@ -25,7 +25,7 @@ export type Archive = {
   readTile: (address: TileAddress) => Promise<MapTile | null>;
 };
 
-export type PackFault =
+type PackFault =
   "notPmtiles" | "version" | "raster" | "encoding" | "schema" | "noStreets" | "damaged";
 
 export class PackError extends Error {

@@ -1,4 +1,4 @@
-export { PackError, type PackFault, type ReadRange } from "./archive";
+export { PackError, type ReadRange } from "./archive";
 export { type Atlas, openAtlas } from "./atlas";
 export { type BaseMap, loadBaseMap } from "./base-map";
 export { drawCredits, drawScaleBar, MAP_CREDITS } from "./furniture";

@@ -9,7 +9,7 @@ import { FURNITURE_HEIGHT, MAP_PALETTES, metresPerPoint, REGIONAL_METRES_PER_POI
 import type { MapPlace } from "./tile";
 
 /** The rectangle is the text's own, in screen points. */
-export type Label = Rect & { text: string; place: MapPlace; dot: Point | null };
+type Label = Rect & { text: string; place: MapPlace; dot: Point | null };
 
 /** Kept clear around a label. It is generous, since the map is a ground for routes and no gazetteer. */
 const CLEARANCE = { x: 20, y: 22 };

@@ -32,7 +32,7 @@ export type MapTile = {
 const [POINT, LINE, AREA] = [1, 2, 3];
 const SHORED_LAYERS: readonly Layer[] = ["land", "water", "island"];
 
-export function tileBounds({ z, x, y }: TileAddress): Bounds {
+function tileBounds({ z, x, y }: TileAddress): Bounds {
   const side = WORLD_UNITS / 2 ** z;
   return { minX: x * side, minY: y * side, maxX: (x + 1) * side, maxY: (y + 1) * side };
 }

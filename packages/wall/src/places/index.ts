@@ -16,7 +16,7 @@ import {
 } from "./place-list";
 import places from "./places.json" with { type: "json" };
 
-export type City = Position & {
+type City = Position & {
   /** Differs between two cities of one name. */
   id: string;
   name: string;

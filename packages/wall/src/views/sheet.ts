@@ -9,7 +9,7 @@ import { drawMap } from "./map";
 
 export type SheetView = Exclude<WallView, "grid">;
 
-export type SheetLook = Look & { view: SheetView; atlas?: Atlas | null };
+type SheetLook = Look & { view: SheetView; atlas?: Atlas | null };
 
 /** Also says which view it drew: where no tiles can be read, line art stands in for the map. */
 export async function drawSheet(

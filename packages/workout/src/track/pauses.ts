@@ -1,4 +1,4 @@
-export type ClockEvent = { timeMs: number; stops: boolean };
+type ClockEvent = { timeMs: number; stops: boolean };
 export type Pause = { startMs: number; endMs: number };
 
 /** A stop that nothing follows is the end of the workout, or a resume that was lost: it cuts nothing. */

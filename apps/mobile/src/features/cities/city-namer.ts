@@ -12,7 +12,7 @@ import {
 import { areaAround } from "./domain/areas";
 import type { Geocoder } from "./geocoder/geocoder";
 
-export type CityNamer = {
+type CityNamer = {
   /** Names every workout that it can, and says whether some must wait for the geocoder. */
   run: () => Promise<{ isWaiting: boolean }>;
 };

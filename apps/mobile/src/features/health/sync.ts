@@ -18,7 +18,7 @@ import { mayPrintOver, type Prompter } from "./domain/printing";
 import { openSampleModule } from "./sample/availability";
 import { healthStore } from "./stores/health-store";
 
-export type SyncState =
+type SyncState =
   | { step: "checking" | "idle" }
   | ImportProgress
   | { step: "waiting"; reason: HealthBusyError["reason"] }

@@ -5,9 +5,8 @@ import { syncHealth } from "@/src/features/health/sync";
 import { notifier } from "@/src/features/notifications/notifier";
 import { queryClient } from "@/src/lib/query-client";
 
-import type { LocationAccess } from "./domain/access";
 import type { Remedy } from "./domain/gaps";
-import { promptForAlways, promptForLocation, readLocationAccess } from "./location";
+import { promptForAlways, promptForLocation } from "./location";
 
 export function refreshAccess(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ["access"] });
@@ -18,10 +17,9 @@ export async function requestHealth(): Promise<void> {
   await refreshAccess();
 }
 
-export async function requestLocation(): Promise<LocationAccess> {
+async function requestLocation(): Promise<void> {
   await promptForLocation();
   await refreshAccess();
-  return readLocationAccess();
 }
 
 /** While in use first, since iOS offers "always" only after that. */

@@ -14,7 +14,7 @@ import {
 /** An export waits no longer than this for the store before the cache decides. */
 const CHECK_LIMIT_MS = 3000;
 
-export type Membership = {
+type Membership = {
   /** Settles once `entitlement` holds what was cached. */
   ready: Promise<void>;
   entitlement: Signal<Entitlement>;

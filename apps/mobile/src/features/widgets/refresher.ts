@@ -1,7 +1,7 @@
 /** An import writes many times a second, and the system rations reloads. */
 const GAP_MS = 5000;
 
-export type Refresher = {
+type Refresher = {
   /** Refreshes at once, unless one has just run: then once more when the gap is over. */
   soon(): void;
   /** Skips the gap, as timers stop once the app is out of sight. */

@@ -38,7 +38,7 @@ export type ImportOptions = {
   onNewest?: (workout: Workout, context: { isFirstImport: boolean }) => void;
 };
 
-export type ImportOutcome = { addedCount: number; unreadRouteCount: number };
+type ImportOutcome = { addedCount: number; unreadRouteCount: number };
 
 type Job = ImportOptions & {
   store: Store;

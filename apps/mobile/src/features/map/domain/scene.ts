@@ -31,7 +31,7 @@ export type Scene = {
   stillPosition?: Position | null;
 };
 
-export type SceneColours = { accent: string; live: string; casing: string };
+type SceneColours = { accent: string; live: string; casing: string };
 
 /** A bare point is shown with this much ground around it. */
 const SURROUNDINGS_M = 400;

@@ -1,8 +1,6 @@
 import { type Atlas, openAtlas } from "@route-receipt/wall/basemap";
 import { queryOptions, useQuery } from "@tanstack/react-query";
 
-import { queryClient } from "@/src/lib/query-client";
-
 import { deviceMapFiles } from "../data/device-map-files";
 
 export const MAP_KEY = "map";
@@ -21,8 +19,4 @@ const atlasQuery = queryOptions({
 /** The bundled map with the user's street packs over it. Null for a moment at first. */
 export function useAtlas(): Atlas | null {
   return useQuery(atlasQuery).data ?? null;
-}
-
-export function loadAtlas(): Promise<Atlas> {
-  return queryClient.fetchQuery(atlasQuery);
 }

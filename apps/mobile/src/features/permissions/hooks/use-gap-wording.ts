@@ -5,14 +5,10 @@ import { type Gap, GAPS } from "../domain/gaps";
 
 const PHONE = Platform.OS === "android" ? "android" : "ios";
 
-export function useStoreName(): string {
-  return useTranslation("permissions").t(`store.${PHONE}`);
-}
-
 /** What a gap costs, and the steps that close it on this platform. A prompt needs no steps. */
 export function useGapWording(gap: Gap) {
   const { t } = useTranslation("permissions");
-  const store = useStoreName();
+  const store = t(`store.${PHONE}`);
   const { remedy } = GAPS[gap];
 
   function listSteps(): readonly string[] {

@@ -7,7 +7,7 @@ import { paintImage } from "./paint";
 
 export type Draw = (viewport: Viewport) => Drawing | Promise<Drawing>;
 
-export type Snapshot = {
+type Snapshot = {
   serial: number;
   image: SkImage;
   draw: Draw;

@@ -20,7 +20,7 @@ function stretches(piece: Piece, axis: Axis, parent: StackPiece): boolean {
   return piece.kind === "picture" || (piece.kind === "rule" && axis === "width");
 }
 
-export function leastLength(piece: Piece, axis: Axis): number {
+function leastLength(piece: Piece, axis: Axis): number {
   if (isStack(piece)) {
     const { pieces, gap = 0, inset = 0 } = piece;
     const lengths = pieces.map((inner) => leastLength(inner, axis));

@@ -7,7 +7,7 @@ import type { Outlines } from "../domain/model";
 import type { Link, Slip, StampState } from "../slips/piece";
 import { MEASURES, type Palette } from "../slips/stationery";
 
-export type DrawnSlip = { marks: Mark[]; taps: (Link & { box: Rect })[] };
+type DrawnSlip = { marks: Mark[]; taps: (Link & { box: Rect })[] };
 
 const { margin, foot, tearHeight, tearWidth, groundHeight, dash } = MEASURES;
 

@@ -30,7 +30,7 @@ export type Stationery = {
 export type Entry = { date: Date; props: WidgetProps };
 export type Picture = Size & { pixelRatio: number; draw: () => Mark[] };
 
-export type Edition = {
+type Edition = {
   entries: Record<WidgetName, Entry[]>;
   /** By file name. A name stands for one picture for ever, so a file is never rewritten. */
   pictures: Map<string, Picture>;

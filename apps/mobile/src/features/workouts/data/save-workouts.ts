@@ -17,7 +17,7 @@ import { readHoldings } from "./holdings";
 import { markDuplicatesAround } from "./mark-duplicates";
 import { isAmong } from "./rows";
 
-export type SaveOutcome = {
+type SaveOutcome = {
   /** Ids that were not stored before. */
   newIds: string[];
   /** How many more duplicates there are than before, whichever copy was kept. */
