@@ -3,7 +3,8 @@ import { expect, test, vi } from "vitest";
 
 import { readSettings, writeSettings } from "@/src/features/settings/data/settings";
 import { explainFault } from "@/src/lib/faults";
-import { fakeExpoSqlite, MIGRATIONS, openTestStore } from "@/test/test-store";
+import { fakeExpoSqlite } from "@/test/fake-sqlite";
+import { MIGRATIONS, openTestStore } from "@/test/test-store";
 
 import { createStore } from "./store";
 import { settings } from "./tables/settings";

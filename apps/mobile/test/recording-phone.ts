@@ -10,7 +10,8 @@ import { createRecorder } from "@/src/features/recorder/create-recorder";
 import type { Fix } from "@/src/features/recorder/domain/fix";
 import type { Press } from "@/src/features/recorder/domain/recovery";
 
-import { fakeExpoSqlite, MIGRATIONS } from "./test-store";
+import { fakeExpoSqlite } from "./fake-sqlite";
+import { MIGRATIONS } from "./test-store";
 
 export function createPhone(database = new Database(":memory:")) {
   const time = { wallMs: MAY_MORNING_MS, uptimeMs: 86_400_000 };
