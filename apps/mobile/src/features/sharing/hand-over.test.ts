@@ -1,31 +1,17 @@
 import { beforeEach, expect, test, vi } from "vitest";
 
+import { disk } from "@/test/fake-file-system";
+
 import { handOver } from "./hand-over";
 
-const { files, platform, shared } = vi.hoisted(() => ({
-  files: new Map(),
-  platform: { OS: "ios" },
-  shared: [],
-}));
+const { platform, shared } = vi.hoisted(() => ({ platform: { OS: "ios" }, shared: [] }));
 
 vi.mock("react-native", () => ({ Platform: platform }));
 vi.mock("expo-sharing", () => ({
-  shareAsync: async (uri, kind) => void shared.push({ uri, bytes: files.get(uri), ...kind }),
+  shareAsync: async (uri, kind) =>
+    void shared.push({ uri, bytes: [...disk.files.get(uri)], ...kind }),
 }));
-vi.mock("expo-file-system", () => {
-  class Entry {
-    constructor(parent, name) {
-      this.uri = `${parent.uri}/${name}`;
-    }
-    get exists() {
-      return files.size > 0;
-    }
-    delete = () => files.clear();
-    create = () => files.set(this.uri, []);
-    open = () => ({ writeBytes: (bytes) => files.get(this.uri).push(...bytes), close() {} });
-  }
-  return { Directory: Entry, File: Entry, Paths: { cache: { uri: "file:///cache" } } };
-});
+vi.mock("expo-file-system", () => import("@/test/fake-file-system"));
 
 beforeEach(() => void (shared.length = 0));
 
@@ -40,12 +26,12 @@ test("iOS shares the whole file with its type, and removes it afterwards", async
       UTI: "public.png",
     },
   ]);
-  expect(files.size).toBe(0);
+  expect(disk.files.size).toBe(0);
 });
 
 test("Android keeps the file for the receiving app, until the next share", async () => {
   platform.OS = "android";
   await handOver("first.gpx", [Uint8Array.of(1)]);
   await handOver("second.gpx", [Uint8Array.of(2)]);
-  expect([...files.keys()]).toEqual(["file:///cache/outbox/second.gpx"]);
+  expect([...disk.files.keys()]).toEqual(["file:///cache/outbox/second.gpx"]);
 });

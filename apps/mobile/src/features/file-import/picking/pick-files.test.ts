@@ -5,41 +5,16 @@ import { getDocumentAsync } from "expo-document-picker";
 import { zipSync } from "fflate";
 import { expect, it, vi } from "vitest";
 
+import { disk } from "@/test/fake-file-system";
+
 import { pickFiles } from "./pick-files";
 
-const phone = vi.hoisted(() => ({ cache: new Map<string, Uint8Array>(), openHandles: 0 }));
-
 vi.mock("expo-document-picker", () => ({ getDocumentAsync: vi.fn() }));
-vi.mock("expo-file-system", () => ({
-  FileMode: { ReadOnly: "r" },
-  File: class {
-    constructor(readonly uri: string) {}
-    get exists() {
-      return phone.cache.has(this.uri);
-    }
-    get size() {
-      return phone.cache.get(this.uri)?.length ?? 0;
-    }
-    delete() {
-      phone.cache.delete(this.uri);
-    }
-    open() {
-      const bytes = phone.cache.get(this.uri)!;
-      phone.openHandles++;
-      return {
-        offset: 0,
-        readBytes(length: number) {
-          return bytes.slice(this.offset, (this.offset += length));
-        },
-        close: () => phone.openHandles--,
-      };
-    }
-  },
-}));
+vi.mock("expo-file-system", () => import("@/test/fake-file-system"));
 
 it("reads the picker's copies on a phone, under the names that the user knows, then deletes them", async () => {
   const uri = "file:///cache/DocumentPicker/5f1c.zip";
-  phone.cache.set(uri, zipSync({ "run.gpx": bytesOf(gpxOf(leg())) }));
+  disk.files.set(uri, zipSync({ "run.gpx": bytesOf(gpxOf(leg())) }));
   vi.mocked(getDocumentAsync).mockResolvedValue({
     canceled: false,
     assets: [{ uri, name: "runs.zip", lastModified: 0 }],
@@ -51,7 +26,7 @@ it("reads the picker's copies on a phone, under the names that the user knows, t
   release();
 
   expect(findings).toMatchObject([{ file: "runs.zip/run.gpx", workout: { type: "run" } }]);
-  expect([phone.cache.size, phone.openHandles]).toEqual([0, 0]);
+  expect([disk.files.size, disk.openHandles]).toEqual([0, 0]);
 });
 
 it("gives nothing when the user backs out", async () => {

@@ -1,78 +1,30 @@
-import {
-  existsSync,
-  mkdirSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from "node:fs";
-import { tmpdir } from "node:os";
-import { basename, join } from "node:path";
-
 import { tinyPack } from "@route-receipt/wall/tiny-pack";
 import { LISBON } from "@route-receipt/workout/testing";
-import { afterEach, beforeEach, expect, it, vi } from "vitest";
+import { beforeEach, expect, it, vi } from "vitest";
+
+import { disk, Paths } from "@/test/fake-file-system";
 
 import { deviceMapFiles } from "./device-map-files";
 import { addStreetPack, readStreetPacks } from "./street-packs";
 
-const Paths = vi.hoisted(() => ({ document: "", cache: "" }));
-
 vi.mock("@/assets/maps/world.pmtiles", () => ({ default: 1 }));
 vi.mock("expo-asset", () => ({
   Asset: {
-    fromModule: () => ({ downloadAsync: async () => ({ localUri: join(Paths.cache, "world") }) }),
+    fromModule: () => ({ downloadAsync: async () => ({ localUri: "file:///bundle/world" }) }),
   },
 }));
-// The part of expo-file-system that a phone uses, on real files.
-vi.mock("expo-file-system", () => {
-  class Entry {
-    uri: string;
-    constructor(...parts: (string | Entry)[]) {
-      this.uri = join(...parts.map((part) => (typeof part === "string" ? part : part.uri)));
-    }
-  }
-  class File extends Entry {
-    name = basename(this.uri);
-    exists = existsSync(this.uri);
-    size = this.exists ? statSync(this.uri).size : 0;
-    move = async (to: File) => renameSync(this.uri, to.uri);
-    delete = () => rmSync(this.uri);
-    open() {
-      const bytes = readFileSync(this.uri);
-      return {
-        offset: 0,
-        readBytes(length: number) {
-          return bytes.subarray(this.offset, this.offset + length);
-        },
-        close() {},
-      };
-    }
-  }
-  class Directory extends Entry {
-    create = () => mkdirSync(this.uri, { recursive: true });
-    list = () => readdirSync(this.uri).map((name) => new File(this, name));
-  }
-  return { File, Directory, Paths, FileMode: {} };
-});
+vi.mock("expo-file-system", () => import("@/test/fake-file-system"));
 
 function pick(name: string, bytes: Uint8Array) {
-  const uri = join(Paths.cache, "picked");
-  writeFileSync(uri, bytes);
+  const uri = "file:///cache/picked";
+  disk.files.set(uri, bytes);
   return addStreetPack(deviceMapFiles, { name, uri, lastModified: 0 });
 }
 
-beforeEach(() => {
-  Paths.document = mkdtempSync(join(tmpdir(), "documents-"));
-  Paths.cache = mkdtempSync(join(tmpdir(), "cache-"));
-});
-afterEach(() => Object.values(Paths).forEach((folder) => rmSync(folder, { recursive: true })));
+beforeEach(() => disk.files.clear());
 
 it("reads the bundled map by range", async () => {
-  writeFileSync(join(Paths.cache, "world"), Uint8Array.of(1, 2, 3, 4));
+  disk.files.set("file:///bundle/world", Uint8Array.of(1, 2, 3, 4));
   expect([...(await deviceMapFiles.readWorld(1, 2))]).toEqual([2, 3]);
 });
 
@@ -81,7 +33,7 @@ it("keeps, lists and removes a pack, and leaves no copy in the cache", async () 
   expect(await readStreetPacks(deviceMapFiles)).toMatchObject([
     { name: "Lisboa.pmtiles", facts: { schema: "protomaps" } },
   ]);
-  expect(readdirSync(Paths.cache)).toEqual([]);
+  expect(Paths.cache.list()).toEqual([]);
 
   await deviceMapFiles.removePack(name);
   expect(await readStreetPacks(deviceMapFiles)).toEqual([]);
@@ -90,7 +42,7 @@ it("keeps, lists and removes a pack, and leaves no copy in the cache", async () 
 it("keeps nothing of a refused file", async () => {
   await expect(pick("run.gpx", Uint8Array.of(60))).rejects.toMatchObject({ fault: "notPmtiles" });
   expect(await readStreetPacks(deviceMapFiles)).toEqual([]);
-  expect(readdirSync(Paths.cache)).toEqual([]);
+  expect(Paths.cache.list()).toEqual([]);
 });
 
 it("gives each pack a safe name of its own", async () => {
@@ -102,6 +54,6 @@ it("gives each pack a safe name of its own", async () => {
 
 it("lists a pack that has since been damaged, so that it can be removed", async () => {
   const name = await pick("Lisboa.pmtiles", tinyPack(LISBON));
-  writeFileSync(join(Paths.document, "street-packs", name), "");
+  disk.files.set(`file:///documents/street-packs/${name}`, new Uint8Array());
   expect(await readStreetPacks(deviceMapFiles)).toMatchObject([{ name, facts: null }]);
 });

@@ -1,21 +1,16 @@
 import { expect, test, vi } from "vitest";
 
+import { disk } from "@/test/fake-file-system";
+
 import { emptyCaches } from "./empty-caches";
 
-const names = vi.hoisted(() => new Set(["DocumentPicker", "Snapshots", "outbox"]));
-vi.mock("expo-file-system", () => {
-  const entryOf = (name: string) => ({
-    name,
-    delete() {
-      if (name === "Snapshots") throw new Error("Operation not permitted");
-      names.delete(name);
-    },
-  });
-  return { Paths: { cache: { list: () => [...names].map(entryOf) } } };
-});
+vi.mock("expo-file-system", () => import("@/test/fake-file-system"));
 
 test("a folder that the system holds on to spares no other", () => {
   vi.spyOn(console, "warn").mockImplementation(() => {});
+  for (const folder of ["DocumentPicker", "Snapshots", "outbox"])
+    disk.files.set(`file:///cache/${folder}/file`, new Uint8Array());
+  disk.refuses = (uri) => uri.includes("Snapshots");
   emptyCaches();
-  expect([...names]).toEqual(["Snapshots"]);
+  expect([...disk.files.keys()]).toEqual(["file:///cache/Snapshots/file"]);
 });

@@ -2,9 +2,11 @@ import { PNG } from "pngjs";
 import { captureRef, releaseCapture } from "react-native-view-shot";
 import { expect, test, vi } from "vitest";
 
+import { disk } from "@/test/fake-file-system";
+
 import { photograph } from "./photograph";
 
-const { disk, resize } = vi.hoisted(() => ({ disk: new Map(), resize: vi.fn() }));
+const resize = vi.hoisted(() => vi.fn());
 
 vi.mock("react-native-view-shot", () => ({
   captureRef: vi.fn(async () => "/tmp/shot.png"),
@@ -21,18 +23,13 @@ vi.mock("expo-image-manipulator", () => ({
     }),
   },
 }));
-vi.mock("expo-file-system", () => ({
-  File: class {
-    bytes = async () => disk.get("scaled");
-    delete = () => disk.delete("scaled");
-  },
-}));
+vi.mock("expo-file-system", () => import("@/test/fake-file-system"));
 
 test("a captured view is scaled to its exact width, loses its metadata, and leaves no file", async () => {
   const plain = PNG.sync.write(new PNG({ width: 3, height: 2 }));
   const exif = Buffer.from("\0\0\0\x06eXIfiPhone\0\0\0\0", "latin1");
   const afterHeader = 33;
-  disk.set(
+  disk.files.set(
     "scaled",
     new Uint8Array(
       Buffer.concat([plain.subarray(0, afterHeader), exif, plain.subarray(afterHeader)]),
@@ -46,5 +43,5 @@ test("a captured view is scaled to its exact width, loses its metadata, and leav
   );
   expect(resize).toHaveBeenCalledWith("file:///tmp/shot.png", { width: 384 });
   expect(releaseCapture).toHaveBeenCalledWith("/tmp/shot.png");
-  expect(disk.size).toBe(0);
+  expect(disk.files.size).toBe(0);
 });

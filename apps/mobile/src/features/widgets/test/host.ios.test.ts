@@ -1,14 +1,12 @@
 import { PNG } from "pngjs";
 import { beforeEach, expect, test, vi } from "vitest";
 
+import { disk, File } from "@/test/fake-file-system";
 import { SCENES } from "@/test/widgets/scenes";
 
 import { host } from "../host.ios";
 
-const { disk, widgets } = vi.hoisted(() => ({
-  disk: { files: new Map(), isFull: false },
-  widgets: {},
-}));
+const widgets = vi.hoisted(() => ({}));
 
 vi.mock("@shopify/react-native-skia", () =>
   import("@/test/headless-skia").then(({ loadHeadlessSkia }) => loadHeadlessSkia()),
@@ -25,38 +23,25 @@ vi.mock("expo-widgets", () => ({
     });
   },
 }));
-vi.mock("expo-file-system", () => {
-  class File {
-    constructor(_folder, name) {
-      this.name = name;
-    }
-    write(bytes) {
-      if (!this.name.endsWith(".draft") || disk.isFull) throw new Error("Refused");
-      disk.files.set(this.name, bytes);
-    }
-    rename(name) {
-      disk.files.set(name, disk.files.get(this.name));
-      this.delete();
-    }
-    delete = () => disk.files.delete(this.name);
-  }
-  class Directory {
-    uri = "file:///group/pictures/";
-    create() {}
-    list = () => [...disk.files.keys()].map((name) => new File(this, name));
-  }
-  return { Directory, File };
-});
+vi.mock("expo-file-system", () => import("@/test/fake-file-system"));
 
+const writtenFiles = () => new Set(disk.files.keys());
 const namedFiles = async () =>
-  new Set(JSON.stringify(await widgets.ThisWeek.getTimeline()).match(/[\w-]+\.png/g));
+  new Set(JSON.stringify(await widgets.ThisWeek.getTimeline()).match(/file:[\w/-]+\.png/g));
 
 beforeEach(() => void vi.clearAllMocks());
+
+// The extension may read a picture at any moment, so only drafts are written in place.
+const write = File.prototype.write;
+vi.spyOn(File.prototype, "write").mockImplementation(function (bytes) {
+  if (!this.name.endsWith(".draft")) throw new Error("Written in place");
+  write.call(this, bytes);
+});
 
 test("the folder holds exactly the pictures that the timeline names, as ink on transparency", async () => {
   await host.publish(SCENES["7 workouts"]);
   await host.publish(SCENES["1 workout"]);
-  expect(new Set(disk.files.keys())).toEqual(await namedFiles());
+  expect(writtenFiles()).toEqual(await namedFiles());
   for (const bytes of disk.files.values()) {
     const alphas = new Set(
       PNG.sync.read(Buffer.from(bytes)).data.filter((_, index) => index % 4 === 3),
@@ -79,12 +64,12 @@ test("an unchanged model causes no reload", async () => {
 
 test("on a full disk the figures still update, and the pictures follow later", async () => {
   vi.spyOn(console, "warn").mockImplementation(() => {});
-  disk.isFull = true;
+  disk.refuses = (uri) => uri.endsWith(".draft");
   await host.publish(SCENES["3 workouts, streak 3, miles"]);
   expect(widgets.ThisWeek.updateTimeline).toHaveBeenCalledOnce();
 
-  disk.isFull = false;
+  disk.refuses = () => false;
   await host.publish(SCENES["3 workouts, streak 3, miles"]);
   expect(widgets.ThisWeek.reload).toHaveBeenCalledOnce();
-  expect(new Set(disk.files.keys())).toEqual(await namedFiles());
+  expect(writtenFiles()).toEqual(await namedFiles());
 });
