@@ -13,7 +13,7 @@ export async function renderPoster<Encoded>(
   encode: (image: SkImage) => Encoded,
 ): Promise<Encoded> {
   await loadSkia();
-  const { paintImage } = await import("./canvas/paint");
+  const { paintImage } = await import("@/src/components/canvas/paint");
   const drawing = await drawPoster(routes, options);
   const image = await paintImage(drawing, { ...POSTER_SIZE, pixelRatio: scale, signal });
   try {

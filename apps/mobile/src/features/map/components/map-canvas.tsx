@@ -11,9 +11,9 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PanZoomCanvas } from "@/src/components/canvas/pan-zoom-canvas";
 import { IconButton } from "@/src/components/icon-button";
 import { useTheme } from "@/src/components/theme/theme-scope";
-import { PanZoomCanvas } from "@/src/features/wall/canvas/pan-zoom-canvas";
 
 import { MapFurniture } from "./map-furniture";
 import { drawPins, type Scene } from "../domain/scene";

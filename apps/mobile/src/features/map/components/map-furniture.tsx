@@ -7,9 +7,9 @@ import {
 } from "@route-receipt/wall/basemap";
 import { View } from "react-native";
 
+import { DrawingView } from "@/src/components/canvas/drawing-view";
 import { useTheme } from "@/src/components/theme/theme-scope";
 import { useSettings } from "@/src/features/settings/hooks/use-settings";
-import { DrawingView } from "@/src/features/wall/components/drawing-view";
 
 type Props = { viewport: Viewport; hasScale?: boolean };
 

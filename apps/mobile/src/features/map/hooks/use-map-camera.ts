@@ -2,7 +2,7 @@ import type { Size, Viewport } from "@route-receipt/wall";
 import type { Bounds, Circle } from "@route-receipt/workout";
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 
-import type { PanZoomHandle } from "@/src/features/wall/canvas/pan-zoom-canvas";
+import type { PanZoomHandle } from "@/src/components/canvas/pan-zoom-canvas";
 
 import {
   boundsAround,

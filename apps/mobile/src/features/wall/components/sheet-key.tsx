@@ -3,9 +3,9 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { DrawingView } from "@/src/components/canvas/drawing-view";
 import { useTheme } from "@/src/components/theme/theme-scope";
 
-import { DrawingView } from "./drawing-view";
 import { Hint } from "./footer";
 
 type Props = { sheet: Sheet };

@@ -18,6 +18,7 @@ import {
 import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PanZoomCanvas, type PanZoomHandle } from "@/src/components/canvas/pan-zoom-canvas";
 import { IconButton } from "@/src/components/icon-button";
 import { MapFurniture } from "@/src/features/map/components/map-furniture";
 import { useAtlas } from "@/src/features/map/hooks/use-atlas";
@@ -25,7 +26,6 @@ import { useAtlas } from "@/src/features/map/hooks/use-atlas";
 import { Footer, FOOTER_HEIGHT, Hint } from "./footer";
 import { PickSheet } from "./pick-sheet";
 import { HeatKey, TypeKey } from "./sheet-key";
-import { PanZoomCanvas, type PanZoomHandle } from "../canvas/pan-zoom-canvas";
 import { useLook } from "../hooks/use-look";
 import { useWording } from "../hooks/use-wording";
 

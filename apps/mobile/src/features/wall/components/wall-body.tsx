@@ -5,12 +5,12 @@ import { View } from "react-native";
 
 import { Waiting } from "@/src/components/blank-slate";
 import { loadSkia } from "@/src/lib/skia";
+import { useSize } from "@/src/lib/use-size";
 
 import { GridFooter } from "./grid-footer";
 import { GridView } from "./grid-view";
 import { RouteList } from "./route-list";
 import type { Arrangement } from "../domain/grid-rows";
-import { useSize } from "../hooks/use-size";
 
 const SheetStage = lazy(async () => {
   await loadSkia();

@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from "react-native";
 
+import { DrawingView } from "@/src/components/canvas/drawing-view";
 import { useTheme } from "@/src/components/theme/theme-scope";
-import { DrawingView } from "@/src/features/wall/components/drawing-view";
 
 import type { WidgetFeed } from "../data/read-feed";
 import { drawSlip } from "../drawing/draw-slip";

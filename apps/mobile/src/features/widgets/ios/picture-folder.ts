@@ -1,6 +1,6 @@
 import { type Directory, File } from "expo-file-system";
 
-import { paintImage } from "@/src/features/wall/canvas/paint";
+import { paintImage } from "@/src/components/canvas/paint";
 
 import type { Picture } from "./entries";
 

@@ -12,13 +12,14 @@ import {
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
+import { useSize } from "@/src/lib/use-size";
+
 import { Layer } from "./layer";
 import { recordPicture } from "./paint";
 import { type Roam, WORLD_ROAM } from "./pose";
 import { type CameraEvents, useCamera } from "./use-camera";
 import { type Draw, useSnapshots } from "./use-snapshots";
 import { useWheel } from "./use-wheel";
-import { useSize } from "../hooks/use-size";
 
 export type PanZoomHandle = {
   fit(): void;
