@@ -14,9 +14,16 @@ export const commonStrings = {
   /** Patterns for moment. */
   dates: {
     weekday: "dddd",
+    shortWeekday: "ddd",
+    weekdayInitials: "dd",
+    dayOfMonth: "D",
     full: "dddd D MMMM YYYY",
+    long: "D MMMM YYYY",
     medium: "D MMM YYYY",
+    mediumWithWeekday: "ddd D MMM YYYY",
+    shortWithYear: "D MMM YY",
     short: "D MMM",
+    monthName: "MMMM",
     month: "MMMM YYYY",
     year: "YYYY",
     time: "HH:mm",
@@ -28,7 +35,6 @@ export const commonStrings = {
   cancel: "Cancel",
   close: "Close",
   dismiss: "Dismiss",
-  done: "Done",
   loading: "Loading",
   retry: "Try again",
   share: "Share",
@@ -38,6 +44,7 @@ export const commonStrings = {
     cannotShow: "This can't be shown",
     newerDatabase:
       "They were saved by a newer version of Route Receipt. Update the app to open them. Nothing has been changed.",
+    pictureTooLarge: "There is not enough memory for a picture of this size.",
     secondTab:
       "Route Receipt is already open in another tab. Close that one, then reload this page.",
     storageFull:

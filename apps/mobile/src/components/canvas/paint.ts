@@ -11,6 +11,7 @@ import {
   StrokeJoin,
 } from "@shopify/react-native-skia";
 
+import { i18n } from "@/src/i18n";
 import { sleep } from "@/src/lib/sleep";
 
 /** How long painting may hold the JavaScript thread before touches and React get a turn. */
@@ -32,7 +33,7 @@ export async function paintImage(drawing: Drawing, job: Job): Promise<SkImage> {
     Math.round(width * pixelRatio),
     Math.round(height * pixelRatio),
   );
-  if (!surface) throw new Error("There is not enough memory for a picture of this size.");
+  if (!surface) throw new Error(i18n.t("faults.pictureTooLarge"));
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color(background ?? "transparent"));
   canvas.scale(pixelRatio, pixelRatio);

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Button } from "@/src/components/button";
 import { Card } from "@/src/components/card";
 import { Label } from "@/src/components/label";
 import { Notice } from "@/src/components/notice";
+import { ProgressBar } from "@/src/components/progress-bar";
 import { explainFault } from "@/src/lib/faults";
 import { useSignal } from "@/src/lib/use-signal";
 
@@ -14,19 +14,11 @@ type ProgressProps = { label: string; percent?: number };
 
 function Progress({ label, percent }: ProgressProps) {
   return (
-    <Card
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuenow={percent}
-      className="gap-2"
-    >
-      <Label size="small" style={{ fontVariant: ["tabular-nums"] }}>
+    <Card className="gap-2">
+      <Label aria-hidden size="small" style={{ fontVariant: ["tabular-nums"] }}>
         {label}
       </Label>
-      <View className="h-1 overflow-hidden rounded-full bg-raised">
-        <View className="h-1 rounded-full bg-accent" style={{ width: `${percent ?? 0}%` }} />
-      </View>
+      <ProgressBar label={label} percent={percent} />
     </Card>
   );
 }

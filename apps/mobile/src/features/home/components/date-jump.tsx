@@ -39,7 +39,7 @@ export function DateJump({ selected, today, onSelect, onClose }: Props) {
         <View className="flex-row flex-wrap">
           <View className="min-w-44 grow">
             <Stepper kind="month" isAtLatest={month.last >= today} onStep={stepMonths}>
-              <Label size="strong">{printDate(shown, "MMMM")}</Label>
+              <Label size="strong">{printDate(shown, t("common:dates.monthName"))}</Label>
             </Stepper>
           </View>
           <View className="min-w-32 grow">

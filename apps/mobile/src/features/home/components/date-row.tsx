@@ -27,11 +27,12 @@ type Props = DateChoice & {
 };
 
 export function WeekdayNames({ week }: { week: Period }) {
+  const { t } = useTranslation();
   return (
     <View aria-hidden className="flex-row">
       {datesIn(week).map((date) => (
         <Label key={date} size="caption" tone="muted" confined className="flex-1 text-center">
-          {printDate(date, "ddd")}
+          {printDate(date, t("dates.shortWeekday"))}
         </Label>
       ))}
     </View>
@@ -78,7 +79,7 @@ export function DateRow({ week, workouts, within = week, selected, today, onSele
                   tone={longest ? "on-accent" : date === today ? "live" : "text"}
                   confined
                 >
-                  {printDate(date, "D")}
+                  {printDate(date, t("common:dates.dayOfMonth"))}
                 </Label>
               </View>
             </View>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button } from "@/src/components/button";
-import { Label } from "@/src/components/label";
+import { NumberedSteps } from "@/src/components/numbered-steps";
 
 import { type Gap, GAPS } from "../domain/gaps";
 import { useGapWording } from "../hooks/use-gap-wording";
@@ -19,20 +19,7 @@ export function GapRemedy({ gap, onDismiss }: Props) {
   const { mutate, isPending } = useMutation({ mutationFn: remedy });
   return (
     <>
-      {steps.length > 0 && (
-        <View role="list" className="gap-1.5">
-          {steps.map((step, index) => (
-            <View key={step} role="listitem" className="flex-row gap-2.5">
-              <Label size="small" tone="muted" className="min-w-5 text-center font-semibold">
-                {index + 1}
-              </Label>
-              <Label size="small" className="flex-1">
-                {step}
-              </Label>
-            </View>
-          ))}
-        </View>
-      )}
+      {steps.length > 0 && <NumberedSteps steps={steps} />}
       {(remedy || onDismiss) && (
         <View className="flex-row flex-wrap gap-2">
           {remedy && <Button label={action} busy={isPending} onPress={mutate} className="grow" />}

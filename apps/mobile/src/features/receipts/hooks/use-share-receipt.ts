@@ -2,6 +2,7 @@ import { exportScale, printForPrinter, printReceipt } from "@route-receipt/recei
 
 import { store } from "@/db";
 import { useShare } from "@/src/features/sharing/use-share";
+import { i18n } from "@/src/i18n";
 
 import type { Receipt } from "./use-receipt";
 import { readSubject } from "../data/read-subject";
@@ -21,7 +22,7 @@ export function useShareReceipt({ order, subject, options }: Receipt): {
       // What is on screen may be whole, so the file is read and printed afresh under the veil.
       async render({ veil, freeMark }) {
         const visible = await readSubject(store, order, veil, options.units);
-        if (!visible) throw new Error("The workout has been deleted");
+        if (!visible) throw new Error(i18n.t("receipts:missing.title"));
         if (format !== "picture")
           return capturePng(printForPrinter(visible, { ...options, freeMark }, format), 1);
         const drawing = printReceipt(visible, { ...options, freeMark });

@@ -7,6 +7,7 @@ import {
 } from "@route-receipt/wall";
 import { printDate } from "@route-receipt/workout";
 import { memo, useMemo } from "react";
+import { useTranslation } from "react-i18next";
 import { FlatList, Pressable, useWindowDimensions, View } from "react-native";
 
 import { Label } from "@/src/components/label";
@@ -27,6 +28,7 @@ const MARGIN = 8;
 const MAX_FONT_SCALE = 2;
 
 export function GridView({ routes, arrangement, width, onOpen }: Props) {
+  const { t } = useTranslation();
   const { paper } = WALL_PALETTES[useLook().theme];
   const fontScale = Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
   const { rows, side, spanM } = useMemo(
@@ -42,7 +44,7 @@ export function GridView({ routes, arrangement, width, onOpen }: Props) {
     [routes, arrangement, width, fontScale],
   );
   // Under a month's heading, a cell need not repeat the year.
-  const datePattern = arrangement.grouping === "none" ? "D MMM YY" : "D MMM";
+  const datePattern = t(arrangement.grouping === "none" ? "dates.shortWithYear" : "dates.short");
 
   return (
     <FlatList

@@ -33,7 +33,7 @@ export function RouteRow({ route, onOpen }: Props) {
           {printClock(workout.activeSeconds)}
         </Label>
         <Label size="small" tone="muted">
-          {printDate(workout.localDate, "ddd D MMM YYYY")} · {wording.city(workout)}
+          {printDate(workout.localDate, t("dates.mediumWithWeekday"))} · {wording.city(workout)}
         </Label>
       </View>
       <Icon name="chevron-forward" size={16} tone="muted" />

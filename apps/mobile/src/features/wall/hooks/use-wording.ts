@@ -22,7 +22,7 @@ export function useWording() {
       [
         t(`common:types.${workout.type}`),
         distance(workout),
-        printDate(workout.localDate, "D MMMM YYYY"),
+        printDate(workout.localDate, t("common:dates.long")),
         city(workout),
       ].join(", "),
   };

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 
 import { Button } from "@/src/components/button";
 import { Card } from "@/src/components/card";
 import { Label } from "@/src/components/label";
+import { NumberedSteps } from "@/src/components/numbered-steps";
 import { showToast } from "@/src/lib/toast";
 
 import { host } from "../host";
@@ -29,14 +30,7 @@ export function HowToAdd() {
       <Label role="heading" size="strong">
         {t(place === "android" ? "page.pin" : `page.${place}`)}
       </Label>
-      {t(`page.steps.${place}`, { returnObjects: true }).map((step, index) => (
-        <View key={step} className="flex-row gap-2">
-          <Label size="small" tone="muted">{`${index + 1}.`}</Label>
-          <Label size="small" className="flex-1">
-            {step}
-          </Label>
-        </View>
-      ))}
+      <NumberedSteps steps={t(`page.steps.${place}`, { returnObjects: true })} />
     </Card>
   ));
 }

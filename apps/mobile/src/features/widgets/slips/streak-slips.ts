@@ -1,5 +1,6 @@
 import { printDate, printNumber } from "@route-receipt/workout";
 
+import { i18n } from "@/src/i18n";
 import { links } from "@/src/lib/links";
 
 import type { FamilyOf } from "./families";
@@ -20,7 +21,7 @@ function stamps({ recent }: Streak, size: number): Piece {
   const days = recent.map(({ date, isActive }, index) => {
     const isToday = index === recent.length - 1;
     const state = isActive ? "done" : isToday ? "due" : "missed";
-    const initial = printDate(date, "dd").slice(0, 1);
+    const initial = printDate(date, i18n.t("dates.weekdayInitials")).slice(0, 1);
     return column(
       [
         { kind: "stamp", state, size },

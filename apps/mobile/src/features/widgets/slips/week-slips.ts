@@ -1,6 +1,7 @@
 import { receiptWording } from "@route-receipt/receipt";
 import { distanceFigure, printClock, printDate } from "@route-receipt/workout";
 
+import { i18n } from "@/src/i18n";
 import { links } from "@/src/lib/links";
 
 import type { FamilyOf } from "./families";
@@ -71,7 +72,7 @@ function dayColumn({ date, totals, sketches }: DayTally, { today, units }: Tally
   const isToday = date === today;
   const isActive = totals.count > 0;
   const tone = isToday ? "onBand" : isActive ? "ink" : "faint";
-  const name = text(printDate(date, "ddd"), 12, { tone, bold: isToday });
+  const name = text(printDate(date, i18n.t("dates.shortWeekday")), 12, { tone, bold: isToday });
   const stamp: Piece = {
     kind: "stamp",
     state: isToday ? "due" : "missed",
@@ -79,7 +80,7 @@ function dayColumn({ date, totals, sketches }: DayTally, { today, units }: Tally
   };
   const rest = date < today ? entries.rest : " ";
   const label = t("spoken.day", {
-    day: printDate(date, "dddd"),
+    day: printDate(date, i18n.t("dates.weekday")),
     totals: speakTotals(totals, units),
   });
   return column(
