@@ -150,3 +150,23 @@ test("a workout can change type, and be hidden and shown again", async ({ page }
   await page.getByRole("button", { name: /Day summary.*2 workouts/ }).click();
   await expect(paper(page)).toHaveAccessibleName(/2\.50/);
 });
+
+test("a style sheet opens on the chosen style", async ({ page }) => {
+  await openReceipt(page, "Run");
+  const poster = page.getByRole("radio", { name: /^Poster/ });
+  await button(page, "Template").click();
+  await poster.click();
+  await expect(poster).toBeChecked();
+  await button(page, "Close").click();
+  await expect(poster).toBeHidden();
+
+  await button(page, "Template").click();
+  await expect(poster).toBeInViewport({ ratio: 1 });
+});
+
+test("an empty week leads to the last one with a workout", async ({ page }) => {
+  await openDay(page, { path: "/summary/week/2026-09-01" });
+  await expect(paper(page)).toHaveAccessibleName(/no sale/i);
+  await button(page, "Last workout: 3 May 2026").click();
+  await expect(paper(page)).toHaveAccessibleName(/2\.50/);
+});

@@ -2,10 +2,11 @@ import { useQueryErrorResetBoundary } from "@tanstack/react-query";
 import { type ReactElement, Suspense } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Fault, Waiting } from "@/src/components/blank-slate";
 import { Button } from "@/src/components/button";
+import { ScreenBody } from "@/src/components/screen";
 import { navigator } from "@/src/lib/routes";
 
 type Props = { children: ReactElement };
@@ -22,13 +23,15 @@ function ScreenGuard({ children }: Props) {
 function ScreenFault({ error, resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 bg-page">
-      <Fault error={error} onRetry={resetErrorBoundary}>
-        {navigator.canGoBack() && (
-          <Button look="quiet" label={t("back")} onPress={navigator.goBack} />
-        )}
-      </Fault>
-    </View>
+    <SafeAreaView style={{ flex: 1 }}>
+      <ScreenBody>
+        <Fault error={error} onRetry={resetErrorBoundary}>
+          {navigator.canGoBack() && (
+            <Button look="quiet" label={t("back")} onPress={navigator.goBack} />
+          )}
+        </Fault>
+      </ScreenBody>
+    </SafeAreaView>
   );
 }
 

@@ -20,7 +20,7 @@ export function BlankSlate({ picture, title, message, children }: Props) {
         {title}
       </Label>
       {message && (
-        <Label tone="muted" className="max-w-[360px] text-center">
+        <Label tone="muted" className="w-full max-w-[360px] text-center">
           {message}
         </Label>
       )}

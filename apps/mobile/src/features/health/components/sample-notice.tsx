@@ -26,7 +26,7 @@ export function SampleNotice() {
   if (holdings !== "sample") return null;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2.5 rounded-card border border-dashed border-border py-1 pl-3.5">
-      <View className="max-w-full grow flex-row items-center gap-2.5">
+      <View className="grow basis-40 flex-row items-center gap-2.5">
         <Icon name="flask-outline" tone="muted" />
         <View className="shrink">
           <Label size="strong">{t("sample.title")}</Label>

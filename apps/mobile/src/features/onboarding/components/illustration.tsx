@@ -12,13 +12,14 @@ import Svg, { Path } from "react-native-svg";
 
 import { Icon, type IconName } from "@/src/components/icon";
 import { Paper } from "@/src/features/receipts/components/paper";
+import { usePaperWidth } from "@/src/features/receipts/hooks/use-paper-width";
 import { useReceiptWording } from "@/src/features/receipts/hooks/use-receipt";
 import { useSettings } from "@/src/features/settings/hooks/use-settings";
 
 import { illustrationRun } from "../illustration-runs";
 import type { Prompt, Step } from "../steps";
 
-const WIDTH = 248;
+const PAPER_SCALE = 0.75;
 const WALL = { columns: 3, rows: 4, cell: 72, margin: 16 };
 const ICONS: Record<Prompt, IconName> = {
   health: "heart-outline",
@@ -29,6 +30,7 @@ const ICONS: Record<Prompt, IconName> = {
 function IllustratedReceipt({ isMasked }: { isMasked: boolean }) {
   const { units, weekStart } = useSettings();
   const wording = useReceiptWording();
+  const width = usePaperWidth() * PAPER_SCALE;
   const drawing = useMemo(() => {
     const { workout, route } = illustrationRun(0);
     const zones = isMasked && route ? [{ ...positionOf(route.track, 0), radiusM: 400 }] : [];
@@ -53,15 +55,15 @@ function IllustratedReceipt({ isMasked }: { isMasked: boolean }) {
     );
   }, [isMasked, units, weekStart, wording]);
   return (
-    <View className="absolute top-6">
-      <Paper drawing={drawing} width={WIDTH} />
+    <View className="absolute top-0 min-h-full justify-center py-6">
+      <Paper drawing={drawing} width={width} />
     </View>
   );
 }
 
 function IllustratedWall() {
   const { columns, rows, cell, margin } = WALL;
-  const size = { width: WIDTH, height: rows * cell + 2 * margin };
+  const size = { width: columns * cell + 2 * margin, height: rows * cell + 2 * margin };
   const routes = useMemo(
     () =>
       Array.from({ length: columns * rows }, (_, index) => {
