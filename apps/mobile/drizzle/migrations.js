@@ -9,4 +9,3 @@ import m0000 from './0000_first_release.sql';
       m0000
     }
   }
-  // schema fec019c1
