@@ -3,13 +3,13 @@ import { readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
 import { gzipSync, zipSync } from "fflate";
 
-import { leg, MAY_MORNING_MS } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 import { bytesOf, type Content, fitOf, gpxOf, tcxOf } from "@route-receipt/workout-files/testing";
 
 import { expect, openApp, test } from "./support/test";
 
 const runOn = (day: number, metres: number) =>
-  leg({ startMs: MAY_MORNING_MS + day * 86_400_000, metres, everySeconds: 5 });
+  leg({ startMs: MAY_MORNING_MS + day * DAY_MS, metres, everySeconds: 5 });
 const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 const countOf = (page: Page, title: string) =>
   page.getByRole("listitem").filter({ hasText: title });

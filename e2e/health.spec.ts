@@ -1,9 +1,9 @@
-import { leg, MAY_MORNING_MS } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 
 import { seedHealthStore, waitForImport } from "./support/health";
+import { button } from "./support/locators";
 import { expect, openApp, test } from "./support/test";
 
-const DAY_MS = 86_400_000;
 const UNASKED = { read: "unasked", write: "unasked" };
 
 function workoutOf(sourceId, type, daysBefore, metres, { lateMs = 0, hasRoute = true } = {}) {
@@ -25,8 +25,6 @@ function workoutOf(sourceId, type, daysBefore, metres, { lateMs = 0, hasRoute = 
   };
   return { summary, segments: hasRoute ? [points] : undefined };
 }
-
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 
 async function passOnboarding(page) {
   for (const title of [

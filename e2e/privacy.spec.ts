@@ -1,17 +1,17 @@
 import { printReceipt } from "@route-receipt/receipt";
 import { displace, outlineOf, trackFromSegments } from "@route-receipt/workout";
-import { leg, LISBON, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, LISBON, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
 
 import { alphaAt, exportedBy, shareUnlike } from "./support/exports";
 import { seedHealthStore, waitForImport } from "./support/health";
+import { button } from "./support/locators";
 import { expect, openApp, test } from "./support/test";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const paper = (page) => page.getByRole("img", { name: /ROUTE RECEIPT/i });
 
 /** North from the door to the edge of a 200 m zone, then east. All that may be shared is a level line. */
 function runOn(day, eastM = 1200) {
-  const startMs = MAY_MORNING_MS + day * 86_400_000;
+  const startMs = MAY_MORNING_MS + day * DAY_MS;
   const north = leg({ startMs, metres: 188, bearing: 0 });
   const east = leg({ startMs: startMs + 47_000, from: displace(LISBON, 0, 188), metres: eastM });
   const points = [...north, ...east.slice(1)];

@@ -1,8 +1,9 @@
 import { tinyPack } from "@route-receipt/wall/tiny-pack";
-import { LISBON, MAY_MORNING_MS } from "@route-receipt/workout/testing";
+import { DAY_MS, LISBON, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 
 import { exportedBy } from "./support/exports";
 import { readHealthStore, seedHealthStore, waitForImport } from "./support/health";
+import { button, radio } from "./support/locators";
 import { PRO_STORAGE, tellStore } from "./support/pro";
 import { expect, openApp, test } from "./support/test";
 
@@ -19,8 +20,6 @@ const RUN = {
   },
 };
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const radio = (page, name) => page.getByRole("radio", { name });
 const paywall = (page) => page.getByRole("heading", { name: "Route Receipt Pro" });
 const monthReceipt = (page) => page.getByRole("img", { name: /MONTH[\s\S]*5\.00/i });
 
@@ -78,9 +77,9 @@ test("the paywall stays through a failed, cancelled, slow and pending purchase, 
   await tellStore(page, "setPlan", "monthly");
   await expect(monthReceipt(page)).toBeVisible();
 
-  await page.clock.fastForward(24 * 86_400_000);
+  await page.clock.fastForward(24 * DAY_MS);
   await expect(monthReceipt(page)).toBeVisible();
-  await page.clock.fastForward(7 * 86_400_000);
+  await page.clock.fastForward(7 * DAY_MS);
   await expect(monthReceipt(page)).toBeHidden();
 });
 

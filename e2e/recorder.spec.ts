@@ -1,8 +1,8 @@
 import { scriptGps } from "./support/gps";
 import { readHealthStore, seedHealthStore } from "./support/health";
+import { button } from "./support/locators";
 import { expect, openApp, test } from "./support/test";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const reading = (page, name) => page.getByRole("group", { name });
 const paper = (page) => page.getByRole("img", { name: /ROUTE RECEIPT/i });
 

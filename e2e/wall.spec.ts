@@ -1,17 +1,16 @@
 import { displace } from "@route-receipt/workout";
-import { leg, LISBON, MAY_MORNING_MS } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, LISBON, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 
 import { exportedBy } from "./support/exports";
 import { seedHealthStore, waitForImport } from "./support/health";
+import { button, radio } from "./support/locators";
 import { PRO_STORAGE } from "./support/pro";
 import { expect, openApp, test } from "./support/test";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
-const radio = (page, name) => page.getByRole("radio", { name });
 const canvas = (page) => page.getByRole("img", { name: / view of / });
 
 function runOn(day, from, metres) {
-  const startMs = MAY_MORNING_MS + day * 86_400_000;
+  const startMs = MAY_MORNING_MS + day * DAY_MS;
   const points = leg({ startMs, from, metres, everySeconds: 5 });
   const summary = {
     sourceId: `run ${day}`,

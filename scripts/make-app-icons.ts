@@ -2,11 +2,11 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { Resvg } from "@resvg/resvg-js";
 import { PNG } from "pngjs";
 
 import { INK_COLOUR, PAPER_COLOUR } from "@route-receipt/receipt";
 
+import { pngOf } from "./png";
 import type { IconId } from "../apps/mobile/src/features/settings/domain/settings";
 
 type Look = { ground: string; paper: string; ink: string; route: string; bands?: string };
@@ -67,7 +67,7 @@ function tile(look: Look, cornerRadius = 0): string {
 
 function write(name: string, body: string, sidePx: number, { opaque = false } = {}): void {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${SIDE} ${SIDE}">${body}</svg>`;
-  const png = new Resvg(svg, { fitTo: { mode: "width", value: sidePx } }).render().asPng();
+  const png = pngOf(svg, sidePx / SIDE);
   // The App Store refuses an icon that has an alpha channel, even an unused one.
   writeFileSync(
     join(FOLDER, `${name}.png`),

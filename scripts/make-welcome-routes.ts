@@ -15,8 +15,10 @@ const nowMs = Date.parse("2026-10-25T17:30:00Z");
 const lengthsM: number[] = [];
 const routes: number[][][] = [];
 for (const planned of sampleHistory({ nowMs, utcOffsetMinutes: -420 })) {
-  const { workout, route } = settleWorkout(draftOf(planned)) ?? {};
-  const distanceM = workout?.distanceM;
+  const settled = settleWorkout(draftOf(planned));
+  if ("refused" in settled) continue;
+  const { route } = settled;
+  const { distanceM } = settled.workout;
   if (!route || !distanceM || lengthsM.some((m) => Math.abs(m - distanceM) < DISTINCT_M)) continue;
   const { lat, lon } = route.track;
   const indexes = Array.from({ length: POINTS }, (_, point) =>

@@ -1,8 +1,4 @@
-import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { gunzipSync } from "node:zlib";
-
-import polyline from "@mapbox/polyline";
 
 import {
   metresBetween,
@@ -14,6 +10,7 @@ import {
   type WorkoutType,
 } from "@route-receipt/workout";
 
+import { type Activity, positionsIn, readActivities } from "./activities";
 import { compare, type HistoryReference, readExpected } from "./expected";
 import type { Step, Verdict } from "./step";
 import { importHealth } from "../../apps/mobile/src/features/health/data/import-health";
@@ -27,23 +24,13 @@ import {
 } from "../../apps/mobile/src/features/workouts/data/read-workouts";
 import { openTestStore } from "../../apps/mobile/test/test-store";
 
-type Activity = {
-  run_id: number;
-  type: string;
-  distance: number;
-  moving_time: string;
-  start_date: string;
-  start_date_local: string;
-  summary_polyline: string | null;
-};
-
 const TYPES: Record<string, WorkoutType | undefined> = { Run: "run", Walk: "walk" };
 
 const clockMs = (text: string): number => Date.parse(`${text.slice(0, 19).replace(" ", "T")}Z`);
 
 /** A summary line has no times, so it is covered at a steady speed. */
 function trackAlong(encoded: string, startMs: number, endMs: number): Track {
-  const positions = polyline.decode(encoded).map(([lat, lon]) => ({ lat, lon }));
+  const positions = positionsIn(encoded);
   let totalM = 0;
   const alongM = positions.map(
     (position, i) => (totalM += metresBetween(positions[i - 1] ?? position, position)),
@@ -103,7 +90,7 @@ async function* checkOne(
   name: string,
   reference: HistoryReference,
 ): AsyncIterable<Verdict> {
-  const activities: Activity[] = JSON.parse(gunzipSync(readFileSync(path)).toString());
+  const activities = readActivities(path);
   const store = openTestStore();
   const health = createStandIn({ workouts: activities.map(standInWorkout) });
   const { addedCount } = await importHealth(store, health);

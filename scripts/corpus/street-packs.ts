@@ -2,8 +2,6 @@ import { existsSync } from "node:fs";
 import { mkdir, readdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { Resvg } from "@resvg/resvg-js";
-
 import { type Viewport, type WallTheme, writeSvg } from "@route-receipt/wall";
 import {
   drawCredits,
@@ -17,6 +15,7 @@ import { metresPerWorldUnit, worldX, worldY } from "@route-receipt/workout";
 
 import type { Step, Verdict } from "./step";
 import { rangesOfFile, WORLD_MAP_FILE } from "../maps/read-file-range";
+import { pngOf } from "../png";
 
 const OUTPUT = join(import.meta.dirname, "../../gallery/street-packs");
 const SIZE = { width: 600, height: 800 };
@@ -35,11 +34,7 @@ async function drawPack(file: string, name: string, theme: WallTheme): Promise<V
   ];
 
   const svg = writeSvg([...ground, ...labels, ...furniture], SIZE);
-  const picture = new Resvg(svg, {
-    fitTo: { mode: "zoom", value: 2 },
-    font: { loadSystemFonts: false },
-  });
-  await writeFile(join(OUTPUT, `${name}-${theme}.png`), picture.render().asPng());
+  await writeFile(join(OUTPUT, `${name}-${theme}.png`), pngOf(svg, 2));
 
   const { avenue, street, wood } = MAP_PALETTES[theme];
   const expected = {

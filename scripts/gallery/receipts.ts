@@ -1,8 +1,6 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { renderAsync } from "@resvg/resvg-js";
-
 import {
   type Drawing,
   exportScale,
@@ -21,6 +19,7 @@ import {
 import { PERIOD_KINDS, type WorkoutType } from "@route-receipt/workout";
 
 import { sampleSubjects } from "./receipt-subjects";
+import { pngOf } from "../png";
 
 const GAP = 48;
 const DESK = "#8B8D98";
@@ -71,13 +70,8 @@ export async function draw(folder: string): Promise<void> {
     const candidates = workouts.filter((it) => it.type === type && it.hasRoute);
     return ofWorkout(candidates.sort((a, b) => miss(a) - miss(b))[0]);
   };
-  const save = async (name: string, svg: string, scale = 1): Promise<void> => {
-    const image = await renderAsync(svg, {
-      fitTo: { mode: "zoom", value: scale },
-      font: { loadSystemFonts: false },
-    });
-    await writeFile(join(folder, `${name}.png`), image.asPng());
-  };
+  const save = (name: string, svg: string, scale = 1): Promise<void> =>
+    writeFile(join(folder, `${name}.png`), pngOf(svg, scale));
   const saveExport = (name: string, drawing: Drawing): Promise<void> =>
     save(name, toSvg(drawing), exportScale(drawing));
   const saveInEveryTemplate = (

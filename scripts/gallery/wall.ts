@@ -1,8 +1,6 @@
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { Resvg } from "@resvg/resvg-js";
-
 import { sampleHistory } from "@route-receipt/sample-history";
 import {
   drawPoster,
@@ -21,6 +19,7 @@ import {
 } from "@route-receipt/workout";
 
 import { rangesOfFile, WORLD_MAP_FILE } from "../maps/read-file-range";
+import { pngOf } from "../png";
 import { draftsOf, inHomeCity, wallOf } from "../wall-routes";
 
 const NOW_MS = Date.parse("2026-12-31T20:00:00Z");
@@ -39,11 +38,8 @@ export async function draw(folder: string): Promise<void> {
     { view, theme }: Pick<PosterOptions, "view" | "theme">,
   ) {
     const poster = await drawPoster(routes, { view, theme, units: "km", freeMark: false, atlas });
-    const image = new Resvg(writeSvg(poster, POSTER_SIZE), {
-      font: { loadSystemFonts: false },
-      fitTo: { mode: "zoom", value: PIXELS_PER_POINT },
-    });
-    await writeFile(join(folder, `${view}-${name}-${theme}.png`), image.render().asPng());
+    const png = pngOf(writeSvg(poster, POSTER_SIZE), PIXELS_PER_POINT);
+    await writeFile(join(folder, `${view}-${name}-${theme}.png`), png);
   }
 
   const all = wallOf(history(4600));

@@ -12,7 +12,7 @@ import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 
 import { displace } from "@route-receipt/workout";
-import { leg, LISBON, MAY_MORNING_MS } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, LISBON, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 import {
   gpxOf,
   healthExportOf,
@@ -47,7 +47,7 @@ beforeAll(() => {
   execFileSync(process.execPath, [RUN_SCRIPT, "--version"]);
   write("runs/newest.gpx", gpxOf(points));
   write("runs/newest.tcx", tcxOf([{ tracks: [points], distanceM: 2510 }]));
-  write("runs/2025/older.gpx", gpxOf(leg({ startMs: MAY_MORNING_MS - 200 * 86_400_000 })));
+  write("runs/2025/older.gpx", gpxOf(leg({ startMs: MAY_MORNING_MS - 200 * DAY_MS })));
   write("runs/broken.gpx", "");
   write("runs/notes.txt", "Felt good.");
   symlinkSync(join(folder, "runs"), join(folder, "runs/2025/loop"), "junction");

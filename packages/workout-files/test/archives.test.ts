@@ -1,4 +1,4 @@
-import { leg, MAY_MORNING_MS } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 import { gzipSync, zipSync } from "fflate";
 import { describe, expect, it } from "vitest";
 
@@ -7,7 +7,7 @@ import { bytesOf, FIT_FILE_TYPES, fitOf, gpxOf, readAll, tcxOf } from "./builder
 import { entryOf } from "../src/containers/entry";
 import { seekable } from "../src/containers/seekable";
 
-const onDay = (day: number) => leg({ startMs: MAY_MORNING_MS + day * 86_400_000, everySeconds: 5 });
+const onDay = (day: number) => leg({ startMs: MAY_MORNING_MS + day * DAY_MS, everySeconds: 5 });
 const gpx = bytesOf(gpxOf(onDay(0)));
 const fitOn = (day: number, fileType?: number) =>
   fitOf([{ segments: [onDay(day)], distanceM: 1000 }], { fileType });

@@ -2,7 +2,7 @@ import { gzipSync as nativeGzip } from "node:zlib";
 
 import { LIMITS } from "@route-receipt/workout";
 import { splitsSchema, workoutSchema } from "@route-receipt/workout/schemas";
-import { leg, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
 import fc from "fast-check";
 import { gzipSync, zipSync } from "fflate";
 import { FitEncoder } from "fit-file-parser/encoder";
@@ -32,7 +32,7 @@ const fitLegs = [{ segments: [points], distanceM: 1000 }];
 const fit = fitOf(fitLegs);
 const zip = zipSync({ "a.gpx": bytesOf(gpx) });
 const gzip = gzipSync(bytesOf(gpx));
-const good = gpxOf(leg({ startMs: MAY_MORNING_MS - 86_400_000, everySeconds: 10 }));
+const good = gpxOf(leg({ startMs: MAY_MORNING_MS - DAY_MS, everySeconds: 10 }));
 
 const half = (content: Content) => content.slice(0, content.length >> 1);
 const withByte = (bytes: Uint8Array, at: number, value: number) =>

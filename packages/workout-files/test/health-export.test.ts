@@ -1,4 +1,4 @@
-import { leg, MAY_MORNING_MS } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 import fc from "fast-check";
 import { zipSync } from "fflate";
 import { describe, expect, it } from "vitest";
@@ -16,7 +16,7 @@ import { workoutElements } from "../src/formats/health-elements";
 
 const points = leg();
 const times = { startMs: MAY_MORNING_MS, endMs: MAY_MORNING_MS + 250_000 };
-const nextDay = { startMs: times.startMs + 86_400_000, endMs: times.endMs + 86_400_000 };
+const nextDay = { startMs: times.startMs + DAY_MS, endMs: times.endMs + DAY_MS };
 const event = (type: string, seconds: number) =>
   `<WorkoutEvent type="HKWorkoutEventType${type}" date="${healthDate(MAY_MORNING_MS + seconds * 1000)}"/>`;
 const statistic = (type: string, sum: number, unit: string) =>

@@ -3,6 +3,7 @@ import type { Position, RoutePoint, SettledWorkout, Workout, WorkoutDraft } from
 
 export const LISBON = { lat: 38.7223, lon: -9.1393 };
 export const MAY_MORNING_MS = Date.parse("2026-05-03T06:30:00Z");
+export const DAY_MS = 86_400_000;
 
 type Leg = {
   from?: Position;

@@ -1,5 +1,5 @@
 import { displace, type Position, type WorkoutDraft } from "@route-receipt/workout";
-import { leg, LISBON, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, LISBON, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
 import { afterEach, describe, expect, it, vi } from "vitest";
 
 import { selectWorkouts } from "@/src/features/workouts/data/rows";
@@ -41,7 +41,7 @@ function setUp(replacement?: Geocoder) {
       saveWorkouts(
         store,
         starts.map((from) => {
-          const points = leg({ from, startMs: MAY_MORNING_MS + day++ * 86_400_000, metres: 200 });
+          const points = leg({ from, startMs: MAY_MORNING_MS + day++ * DAY_MS, metres: 200 });
           return settledAlong(points, { sourceId: `day ${day}`, ...overrides });
         }),
       ),

@@ -1,4 +1,4 @@
-import { MAY_MORNING_MS } from "@route-receipt/workout/testing";
+import { DAY_MS, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 import { AppState } from "react-native";
 import { expect, it, vi } from "vitest";
 
@@ -22,7 +22,7 @@ vi.mock("./stores/health-store", async () => ({
 }));
 
 async function arrive(day: number, appState: "active" | "background") {
-  const startMs = MAY_MORNING_MS + day * 86_400_000;
+  const startMs = MAY_MORNING_MS + day * DAY_MS;
   (healthStore as StandIn).put({
     summary: {
       sourceId: `day-${day}`,

@@ -1,5 +1,5 @@
 import { displace, metresBetween, NO_VEIL, type Position } from "@route-receipt/workout";
-import { leg, LISBON, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, LISBON, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
 import { beforeEach, describe, expect, test, vi } from "vitest";
 
 import { writeSettings } from "@/src/features/settings/data/settings";
@@ -29,7 +29,7 @@ let day = 0;
 /** Runs that leave in different directions, so that only their start is shared. */
 async function runFrom(from: Position, count: number) {
   const runs = Array.from({ length: count }, (_, order) =>
-    settledAlong(leg({ from, bearing: order * 70, startMs: MAY_MORNING_MS + ++day * 86_400_000 }), {
+    settledAlong(leg({ from, bearing: order * 70, startMs: MAY_MORNING_MS + ++day * DAY_MS }), {
       sourceId: String(day),
     }),
   );

@@ -1,3 +1,4 @@
+import { DAY_MS } from "@route-receipt/workout/testing";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 
 import fakeStorage, { storedItems } from "@/test/fake-async-storage";
@@ -6,7 +7,6 @@ import { createStandInBilling, type StandInBilling } from "./billing/stand-in";
 import { FREE_TIER, PLAN_IDS, type PlanId } from "./domain/billing";
 import type { Perk } from "./domain/tiers";
 
-const DAY_MS = 86_400_000;
 const TERM_DAYS = { weekly: 7, monthly: 30, yearly: 7, lifetime: Infinity };
 const PRO_PERKS: Perk[] = ["template:stub", "material:glow", "period:month", "wall:heat"];
 

@@ -1,5 +1,5 @@
 import { packTrack } from "@route-receipt/workout";
-import { leg, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
 import { fileFromBytes } from "@route-receipt/workout-files";
 import {
   bytesOf,
@@ -22,8 +22,7 @@ import { openTestStore } from "@/test/test-store";
 import { backupChunks, hasOwnWorkouts } from "./backup";
 import { importFiles } from "./import-files";
 
-const onDay = (day: number) =>
-  leg({ startMs: MAY_MORNING_MS + day * 86_400_000, everySeconds: 10 });
+const onDay = (day: number) => leg({ startMs: MAY_MORNING_MS + day * DAY_MS, everySeconds: 10 });
 const filesOf = (contents: Record<string, Content>) =>
   Object.entries(contents).map(([name, content]) => fileFromBytes(name, bytesOf(content)));
 const days = (count: number) =>

@@ -1,5 +1,5 @@
 import { deviceDateAt, trackFromSegments, type Workout } from "@route-receipt/workout";
-import { leg, MAY_MORNING_MS, settled } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, MAY_MORNING_MS, settled } from "@route-receipt/workout/testing";
 import { beforeEach, describe, expect, it, vi } from "vitest";
 
 import { readAllWorkouts, readLatestWorkout } from "@/src/features/workouts/data/read-workouts";
@@ -19,8 +19,6 @@ vi.mock("@route-receipt/sample-history", async (original) => {
     sampleHistory: (options: { nowMs: number }) => sampleHistory({ ...options, count: 40 }),
   };
 });
-
-const DAY_MS = 86_400_000;
 
 let store: ReturnType<typeof openTestStore>;
 let readDays: number[];

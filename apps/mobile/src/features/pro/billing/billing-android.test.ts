@@ -1,3 +1,4 @@
+import { DAY_MS } from "@route-receipt/workout/testing";
 import { beforeEach, expect, test, vi } from "vitest";
 
 import { billing } from "./billing.android";
@@ -20,7 +21,6 @@ const { play, listeners } = vi.hoisted(() => {
 });
 vi.mock("expo", () => ({ requireNativeModule: () => play }));
 
-const DAY_MS = 86_400_000;
 const PAID_YEAR = { price: "₹1,499", isFree: false, period: "P1Y" };
 const BASE_PLAN = { token: "base", phases: [PAID_YEAR] };
 const TRIAL = {

@@ -1,13 +1,18 @@
 import { NO_VEIL, veilOver } from "@route-receipt/workout";
-import { leg, LISBON, MAY_MORNING_MS, settled, settledAlong } from "@route-receipt/workout/testing";
+import {
+  DAY_MS,
+  leg,
+  LISBON,
+  MAY_MORNING_MS,
+  settled,
+  settledAlong,
+} from "@route-receipt/workout/testing";
 import { describe, expect, it } from "vitest";
 
 import { saveWorkouts } from "@/src/features/workouts/data/save-workouts";
 import { openTestStore } from "@/test/test-store";
 
 import { readWall } from "./read-wall";
-
-const DAY_MS = 86_400_000;
 
 async function storeWithHistory() {
   const store = openTestStore();
