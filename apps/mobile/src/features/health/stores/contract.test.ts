@@ -1,23 +1,16 @@
 import { segmentsOf, trackFromSegments, type Track, WORKOUT_TYPES } from "@route-receipt/workout";
-import { leg, MAY_MORNING_MS, settled } from "@route-receipt/workout/testing";
+import { DAY_MS, leg, MAY_MORNING_MS, settled } from "@route-receipt/workout/testing";
 import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { readAllWorkouts } from "@/src/features/workouts/data/read-workouts";
 import { saveWorkouts } from "@/src/features/workouts/data/save-workouts";
 import { storedItems } from "@/test/fake-async-storage";
-import {
-  activeSecondsOf,
-  type Entry,
-  phone,
-  putEntry,
-  removeEntry,
-  resetPhone,
-} from "@/test/health/phone";
+import { activeSecondsOf, type Entry, phone, putEntry, resetPhone } from "@/test/health/phone";
+import { adapterRig, type Rig, runOn, standInRig } from "@/test/health/rigs";
 import { openTestStore } from "@/test/test-store";
 
 import { healthStore as healthConnect } from "./health-store.android";
 import { healthStore as healthKit } from "./health-store.ios";
-import { createStandIn } from "./stand-in";
 import { importHealth, type ImportOptions } from "../data/import-health";
 import { countWithheldRoutes } from "../data/records";
 import { type HealthStore, mayRead, WriteRefusedError } from "../domain/health-store";
@@ -34,67 +27,7 @@ vi.mock("@/modules/workout-writer", () => import("@/test/health/fake-healthkit")
 vi.mock("react-native-health-connect", () => import("@/test/health/fake-health-connect"));
 
 const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const NOW_MS = MAY_MORNING_MS + 30 * DAY_MS;
-
-type Rig = {
-  health: HealthStore;
-  put(entry: Entry): void;
-  remove(id: string): void;
-  setAccess(access: typeof phone.access): void;
-};
-
-function adapterRig(health: HealthStore): Rig {
-  return {
-    health,
-    put: putEntry,
-    remove: removeEntry,
-    setAccess: (access) => void (phone.access = access),
-  };
-}
-
-function standInRig(): Rig {
-  const health = createStandIn();
-  return {
-    health,
-    remove: health.remove,
-    setAccess: (access) => health.setAccess({ read: access, write: access }),
-    put(entry) {
-      const { id, type, startMs, endMs, distanceM, pauses, points } = entry;
-      health.put({
-        summary: {
-          sourceId: id,
-          sourceApp: "watch.app",
-          origin: "health",
-          type: type === "yoga" ? "other" : type,
-          startMs,
-          endMs,
-          distanceM,
-          activeSeconds: activeSecondsOf(entry),
-          timeZone: "Asia/Tokyo",
-        },
-        pauses,
-        drawTrack: points && (() => (phone.routeReads++, trackFromSegments([points]))),
-      });
-    },
-  };
-}
-
-/** A kilometre in 250 s, so many days before the May morning. */
-function runOn(daysAgo: number, overrides: Partial<Entry> = {}): Entry {
-  const startMs = MAY_MORNING_MS - daysAgo * DAY_MS;
-  const points = leg({ startMs, everySeconds: 10 });
-  return {
-    id: `run-${daysAgo}`,
-    type: "run",
-    startMs,
-    endMs: startMs + 250_000,
-    pauses: [],
-    distanceM: 1010,
-    points,
-    ...overrides,
-  };
-}
 
 const pause = { startMs: MAY_MORNING_MS + 100_000, endMs: MAY_MORNING_MS + 140_000 };
 const recorded = settled({
