@@ -48,4 +48,22 @@ export default defineConfig([
       message: "Screens import features, never the reverse.",
     }),
   },
+  {
+    files: ["apps/mobile/{src/components,src/lib,db}/**/*.{ts,tsx}"],
+    ignores: ["**/*.test.*"],
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              group: ["**/features/**"],
+              allowTypeImports: true,
+              message: "Features import what is shared, never the reverse.",
+            },
+          ],
+        },
+      ],
+    },
+  },
 ]);

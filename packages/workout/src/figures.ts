@@ -22,7 +22,7 @@ export function printNumber(value: number, decimals = 0): string {
 }
 
 export function printFigure({ value, unit }: Figure): string {
-  return `${value} ${unit}`;
+  return unit ? `${value} ${unit}` : value;
 }
 
 export function distanceFigure(distanceM: number, units: Units, decimals = 2): Figure {

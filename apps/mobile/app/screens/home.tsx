@@ -11,6 +11,7 @@ import { useRefreshHealth } from "@/src/features/health/hooks/use-refresh-health
 import { DamageNotice } from "@/src/features/home/components/damage-notice";
 import { DateStrip } from "@/src/features/home/components/date-strip";
 import { DayReceipts } from "@/src/features/home/components/day-receipts";
+import { PermissionBanner } from "@/src/features/permissions/components/permission-banner";
 import { RecordCard } from "@/src/features/recorder/components/record-card";
 import { useStreak } from "@/src/features/workouts/hooks/use-workouts";
 import type { TabRoutes } from "@/src/lib/routes";
@@ -52,6 +53,7 @@ export function HomeScreen({ route, navigation }: Props) {
         <DateStrip {...choice} />
       </View>
       <ScreenBody refreshControl={<RefreshControl {...refresh} />}>
+        <PermissionBanner />
         <HealthNotices />
         <DamageNotice />
         <DayReceipts {...choice} />

@@ -1,5 +1,6 @@
+import { printFigure } from "@route-receipt/workout";
+
 import type { Facts, Stat } from "../facts/facts";
-import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { framePath, rectPath } from "../printer/shapes";
 import type { Font } from "../type/font";
@@ -17,7 +18,7 @@ export function bigFigure(roll: Roll, stat: Stat, largest: Font, align: Align = 
   const y = roll.take(font.capHeight + 26).y + 12;
   roll.write(value, x, y, font);
   roll.write(unit, x + width, y + font.capHeight - FONTS.large.capHeight, FONTS.large, "right");
-  roll.say(label, printStat(stat));
+  roll.say(label, printFigure(stat));
 }
 
 /** A title on one line where some display size allows it, and wrapped otherwise. */
@@ -26,7 +27,7 @@ export function bigLine(roll: Roll, text: string, largest?: Font, align: Align =
 }
 
 export function totalLine(roll: Roll, label: string, { headline }: Facts): void {
-  const value = printStat(headline);
+  const value = printFigure(headline);
   const room = roll.width - FONTS.tall.widthOf(label) - FONTS.tall.cell;
   const fitsLarge = FONTS.large.widthOf(`${label} ${value}`) <= roll.width;
   const font = fitsLarge ? FONTS.large : FONTS.tall;
@@ -34,7 +35,7 @@ export function totalLine(roll: Roll, label: string, { headline }: Facts): void 
 }
 
 export function statList(roll: Roll, stats: readonly Stat[], font?: Font): void {
-  for (const stat of stats) roll.pair(stat.label, printStat(stat), { font, leader: true });
+  for (const stat of stats) roll.pair(stat.label, printFigure(stat), { font, leader: true });
 }
 
 const CELL_HEIGHT = 80;
@@ -43,7 +44,7 @@ const CELL_PADDING = 10;
 /** Small labels over tall figures, in rows that are as even as they can be. */
 export function statGrid(roll: Roll, stats: readonly Stat[], style: "boxed" | "open"): void {
   const widest = Math.max(
-    ...stats.flatMap((it) => [FONTS.tall.widthOf(printStat(it)), FONTS.label.widthOf(it.label)]),
+    ...stats.flatMap((it) => [FONTS.tall.widthOf(printFigure(it)), FONTS.label.widthOf(it.label)]),
   );
   const mostAcross = Math.max(1, Math.floor(roll.width / (widest + 2 * CELL_PADDING)));
   let rest = stats;
@@ -58,8 +59,8 @@ export function statGrid(roll: Roll, stats: readonly Stat[], style: "boxed" | "o
       const anchor =
         edgeAt(index) + (style === "boxed" ? CELL_PADDING + 2 : (room + CELL_PADDING) >> 1);
       roll.write(shortened(stat.label, FONTS.label, room), anchor, y + 11, FONTS.label, align);
-      roll.write(printStat(stat), anchor, y + 33, FONTS.tall, align);
-      roll.say(stat.label, printStat(stat));
+      roll.write(printFigure(stat), anchor, y + 33, FONTS.tall, align);
+      roll.say(stat.label, printFigure(stat));
       const trim = style === "boxed" ? 0 : 10;
       if (index > 0) roll.fill(rectPath(edgeAt(index), y + trim, 2, CELL_HEIGHT - 2 * trim));
     });

@@ -1,11 +1,11 @@
 import {
   datesIn,
-  distanceFigure,
   groupBy,
   type LocalDate,
   periodAround,
   printClock,
   printDate,
+  printDistance,
   weekdayOf,
   type Workout,
 } from "@route-receipt/workout";
@@ -59,8 +59,7 @@ function contactSheet(
     row.forEach((workout, index) => {
       const x = roll.middle - ((row.length * width) >> 1) + index * width;
       const { distanceM, activeSeconds } = workout;
-      const distance = distanceM && distanceFigure(distanceM, facts.units);
-      const figure = distance ? `${distance.value} ${distance.unit}` : printClock(activeSeconds);
+      const figure = distanceM ? printDistance(distanceM, facts.units) : printClock(activeSeconds);
       thumbnail(roll, workout, facts, insetBox({ x, y, width, height }, 12));
       roll.write(captionOf(workout), x + (width >> 1), y + height, FONTS.label, "centre");
       roll.write(figure, x + (width >> 1), y + height + 20, FONTS.label, "centre");

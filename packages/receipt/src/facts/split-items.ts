@@ -2,13 +2,13 @@ import {
   distanceFigure,
   METRES_PER_UNIT,
   printClock,
+  printFigure,
   type Split,
   tempoOf,
   type WorkoutType,
 } from "@route-receipt/workout";
 
 import type { Entry, Itemisation, Locale } from "./facts";
-import { printStat } from "./stats";
 
 /** A marathon gets a line for every kilometre. Anything longer is condensed to fewer. */
 const MOST_SINGLE_LINES = 43;
@@ -64,7 +64,7 @@ export function splitItems(
       label,
       amount: printClock(seconds),
       running: printClock((secondsSoFar += seconds)),
-      note: tempo ? printStat(tempo) : "",
+      note: tempo ? printFigure(tempo) : "",
       share: Math.min(1, speeds[index] / topSpeed),
       mark: partial ? "partial" : index === fastest ? "best" : null,
     };

@@ -1,7 +1,6 @@
 import {
   distanceFigure,
   type Effort,
-  type Figure,
   heightFigure,
   printClock,
   printNumber,
@@ -13,10 +12,6 @@ import {
 import type { Facts, Locale, Stat } from "./facts";
 
 const LONGEST_PLACE = 64;
-
-export function printStat({ value, unit }: Figure): string {
-  return unit ? `${value} ${unit}` : value;
-}
 
 export function timeStat(seconds: number, { words }: Locale): Stat {
   return { label: words.figures.time, value: printClock(seconds), unit: "" };

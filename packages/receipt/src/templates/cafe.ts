@@ -1,4 +1,4 @@
-import { distanceFigure, type Outline, printClock } from "@route-receipt/workout";
+import { type Outline, printClock, printDistance, printFigure } from "@route-receipt/workout";
 
 import { dial } from "../blocks/dial";
 import { amountOf, markWordOf, nameOf, roundingLine, sayEntry } from "../blocks/entries";
@@ -9,7 +9,6 @@ import { picture } from "../blocks/picture";
 import { insetBox, ROUTE_MARGIN, routeIn, routeKey } from "../blocks/route";
 import { headedRule, rule } from "../blocks/rules";
 import type { Facts, WorkoutFacts } from "../facts/facts";
-import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { type Box, circlePolyline, framePath, polylinePath, rectPath } from "../printer/shapes";
 import { FONTS } from "../type/fonts";
@@ -97,7 +96,7 @@ function tips(roll: Roll, { distanceM, activeSeconds, units, words }: Facts): vo
   for (const percent of TIP_PERCENTS) {
     const share = percent / 100;
     const tip = distanceM
-      ? printStat(distanceFigure(distanceM * share, units))
+      ? printDistance(distanceM * share, units)
       : printClock(activeSeconds * share);
     const margin = (roll.width - 280) >> 1;
     roll.fill(framePath({ x: roll.left + margin, y: roll.y + 6, width: 19, height: 19 }, 2));
@@ -138,7 +137,7 @@ export function cafe(roll: Roll, facts: Facts): void {
   rule(roll, "dotted");
   statList(roll, facts.stats, font);
   rule(roll, "solid");
-  roll.pair(words.total, printStat(facts.headline), { font: FONTS.serifLarge });
+  roll.pair(words.total, printFigure(facts.headline), { font: FONTS.serifLarge });
   featLines(roll, facts, font);
   if (facts.activeSeconds > 0) tips(roll, facts);
 

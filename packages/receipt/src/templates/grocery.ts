@@ -1,4 +1,4 @@
-import { seededRandom } from "@route-receipt/workout";
+import { printFigure, seededRandom } from "@route-receipt/workout";
 
 import { markWordOf, nameOf, roundingLine, sayEntry, widestOf } from "../blocks/entries";
 import { bigLine, featLines, totalLine } from "../blocks/figures";
@@ -7,7 +7,6 @@ import { pictogram } from "../blocks/pictograms";
 import { picture } from "../blocks/picture";
 import { dashesPath, rule } from "../blocks/rules";
 import type { Entry, Facts, Itemisation } from "../facts/facts";
-import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { FONTS } from "../type/fonts";
 import { shortened } from "../type/wrap";
@@ -73,14 +72,14 @@ export function grocery(roll: Roll, facts: Facts): void {
       rule(roll);
       roll.pair(words.entries.subtotal, items.subtotal);
     });
-  } else roll.pair(facts.headline.label, printStat(facts.headline));
+  } else roll.pair(facts.headline.label, printFigure(facts.headline));
   roll.inset(items ? roll.width >> 2 : 0, 0, () => {
-    for (const stat of facts.stats) roll.pair(stat.label, printStat(stat));
+    for (const stat of facts.stats) roll.pair(stat.label, printFigure(stat));
     roll.pair(own.bag, own.bagsUsed);
   });
   roll.feed(10);
   totalLine(roll, own.due, facts);
-  roll.pair(own.tender, printStat(facts.headline), { leader: true });
+  roll.pair(own.tender, printFigure(facts.headline), { leader: true });
   ledger(roll, facts);
 
   if (facts.feats.length > 0) {

@@ -1,4 +1,4 @@
-import { isRouteType, ROUTE_TYPES } from "@route-receipt/workout";
+import { isRouteType, printFigure, ROUTE_TYPES } from "@route-receipt/workout";
 
 import { entryBars } from "../blocks/entries";
 import { bigLine, featLines } from "../blocks/figures";
@@ -8,7 +8,6 @@ import { picture } from "../blocks/picture";
 import { dashesPath, framed, headedRule } from "../blocks/rules";
 import { elevationProfile, surveyMap } from "../blocks/survey";
 import type { Facts } from "../facts/facts";
-import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { framePath } from "../printer/shapes";
 import { FONTS } from "../type/fonts";
@@ -53,7 +52,8 @@ export function permit(roll: Roll, facts: Facts): void {
       if (facts.place) field(roll, own.district, facts.place);
       field(roll, own.date, facts.date);
       field(roll, facts.kind === "workout" ? own.hours : own.covers, facts.detail);
-      for (const stat of [facts.headline, ...facts.stats]) field(roll, stat.label, printStat(stat));
+      for (const stat of [facts.headline, ...facts.stats])
+        field(roll, stat.label, printFigure(stat));
 
       if (facts.kind === "workout" && facts.outline) {
         roll.feed(16);

@@ -1,4 +1,4 @@
-import { seededRandom } from "@route-receipt/workout";
+import { printFigure, seededRandom } from "@route-receipt/workout";
 
 import { entryBars } from "../blocks/entries";
 import { bigFigure, bigLine, featLines, statList, totalLine } from "../blocks/figures";
@@ -7,7 +7,6 @@ import { roundel } from "../blocks/pictograms";
 import { picture } from "../blocks/picture";
 import { rule } from "../blocks/rules";
 import type { Facts } from "../facts/facts";
-import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { FONTS } from "../type/fonts";
 
@@ -42,7 +41,7 @@ export function standard(roll: Roll, facts: Facts): void {
   statList(roll, facts.stats);
   rule(roll, "double");
   totalLine(roll, words.total, facts);
-  roll.pair(own.paid, printStat(facts.headline));
+  roll.pair(own.paid, printFigure(facts.headline));
   roll.pair(own.change, own.changeDue);
   rule(roll, "double");
   featLines(roll, facts);

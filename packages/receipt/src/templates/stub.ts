@@ -1,3 +1,5 @@
+import { printFigure } from "@route-receipt/workout";
+
 import { entryColumns } from "../blocks/entries";
 import { bigFigure, featLines } from "../blocks/figures";
 import { ledger } from "../blocks/ledger";
@@ -6,7 +8,6 @@ import { picture } from "../blocks/picture";
 import { routeIn } from "../blocks/route";
 import { rule } from "../blocks/rules";
 import type { Facts } from "../facts/facts";
-import { printStat } from "../facts/stats";
 import type { Roll } from "../printer/roll";
 import { rectPath } from "../printer/shapes";
 import { FONTS } from "../type/fonts";
@@ -21,8 +22,8 @@ function figuresBesideRoute(roll: Roll, facts: Facts): void {
   roll.inset(0, side, () => {
     for (const stat of facts.stats.slice(0, MOST_STATS)) {
       roll.setWrapped(stat.label, FONTS.label, "left");
-      roll.setWrapped(printStat(stat), FONTS.strong, "left");
-      roll.say(stat.label, printStat(stat));
+      roll.setWrapped(printFigure(stat), FONTS.strong, "left");
+      roll.say(stat.label, printFigure(stat));
       roll.feed(4);
     }
   });

@@ -1,5 +1,3 @@
-import { PermissionBanner } from "@/src/features/permissions/components/permission-banner";
-
 import { ImportNotice } from "./import-notice";
 import { SampleNotice } from "./sample-notice";
 import { WithheldNotice } from "./withheld-notice";
@@ -8,7 +6,6 @@ import { WithheldNotice } from "./withheld-notice";
 export function HealthNotices() {
   return (
     <>
-      <PermissionBanner />
       <WithheldNotice />
       <SampleNotice />
       <ImportNotice />

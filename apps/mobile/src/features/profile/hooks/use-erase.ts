@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { store } from "@/db";
 import { importRun } from "@/src/features/file-import/import-run";
+import { isRecording } from "@/src/features/recorder/data/is-recording";
 import { ask } from "@/src/lib/ask";
 import { showToast } from "@/src/lib/toast";
 
-import { isRecording } from "../data/is-recording";
 import { eraseEverything } from "../erase";
 
 export function useErase() {

@@ -27,7 +27,7 @@ export function totalFigure(totals: Totals, units: Units): Figure {
 }
 
 export function printTotal(totals: Totals, units: Units): string {
-  return printFigure(totalFigure(totals, units)).trim();
+  return printFigure(totalFigure(totals, units));
 }
 
 /** For a column five characters wide. */
