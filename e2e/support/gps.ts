@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { displace } from "@route-receipt/workout";
 import { LISBON } from "@route-receipt/workout/testing";
 
-type Move = (metres: number, seconds: number) => Promise<void>;
+export type Move = (metres: number, seconds: number) => Promise<void>;
 
 const STEP_M = 25;
 

@@ -32,17 +32,20 @@ export function guideTo(page: Page, visit: Visitor) {
     await settle(page);
     await visit(name);
   }
-  async function sheet(name: string, opener: string | RegExp, closer = "Close") {
-    await press(opener);
-    await stop(name, page.getByRole("dialog"));
+  async function closeSheet(closer = "Close") {
     await press(closer);
     await expect(page.getByRole("dialog")).toHaveCount(0);
+  }
+  async function sheet(name: string, opener: string | RegExp, closer?: string) {
+    await press(opener);
+    await stop(name, page.getByRole("dialog"));
+    await closeSheet(closer);
   }
   async function screen(name: string, title: string) {
     await press(new RegExp(`^${title}`));
     await stop(name, heading(title));
   }
-  return { page, button, press, choose, tab, heading, picture, stop, sheet, screen };
+  return { page, button, press, choose, tab, heading, picture, stop, sheet, closeSheet, screen };
 }
 
 export type Guide = ReturnType<typeof guideTo>;

@@ -44,9 +44,24 @@ async function tourSummaries({ button, press, choose, tab, picture, stop }: Guid
   await stop("summary-year", picture(/annual report/i));
 }
 
-async function tourWall({ page, button, press, choose, tab, picture, stop, sheet }: Guide) {
+async function tourWall({
+  page,
+  button,
+  press,
+  choose,
+  tab,
+  picture,
+  stop,
+  sheet,
+  closeSheet,
+}: Guide) {
   await tab("Wall");
   await stop("wall-all-cities", picture(/^Line view/));
+  // The middle of San Francisco, where many routes overlap.
+  const { width, height } = (await picture(/^Line view/).boundingBox())!;
+  await picture(/^Line view/).click({ position: { x: 0.55 * width, y: 0.33 * height } });
+  await stop("wall-pick", page.getByRole("dialog", { name: /pass here/ }));
+  await closeSheet();
   await sheet("wall-filter", "All types");
   await press("All cities");
   await stop("wall-cities", page.getByRole("dialog"));
@@ -83,6 +98,7 @@ async function tourProfile({ button, press, tab, heading, stop, sheet, screen }:
   await sheet("profile-erase", /Erase the app's data/, "Cancel");
   await sheet("profile-policy", /Privacy policy/);
   await screen("licences", "Licences and map credits");
+  await sheet("licences-text", /^OpenStreetMap/);
   await press("Back");
 }
 
