@@ -2,7 +2,6 @@ export const widgetStrings = {
   names: { ThisWeek: "This week", Streak: "Streak" },
   /** Printed in capitals, where a character is half as wide as it is high. */
   slip: {
-    shop: "Route Receipt",
     times: "x{{count}}",
     workouts_one: "{{count}} workout",
     workouts_other: "{{count}} workouts",
