@@ -20,13 +20,14 @@ export async function withPhone<Result>(
   drive: (page: Page) => Promise<Result>,
 ): Promise<Result> {
   const server = process.env.APP_URL ? null : await serveFreshBuild();
-  const browser = await chromium.launch(launchOptions());
+  // A throwaway profile on disk, as a person has. A private window keeps its files far more slowly.
+  const context = await chromium.launchPersistentContext("", {
+    ...launchOptions(),
+    ...PHONE,
+    baseURL: server?.url ?? process.env.APP_URL,
+    ...options,
+  });
   try {
-    const context = await browser.newContext({
-      ...PHONE,
-      baseURL: server?.url ?? process.env.APP_URL,
-      ...options,
-    });
     context.setDefaultTimeout(120_000);
     // tsx wraps named functions in this helper, those that are sent to the page included.
     await context.addInitScript("globalThis.__name = (named) => named");
@@ -34,7 +35,7 @@ export async function withPhone<Result>(
     page.on("pageerror", (error) => console.error(error));
     return await drive(page);
   } finally {
-    await browser.close();
+    await context.close();
     server?.close();
   }
 }

@@ -12,11 +12,13 @@ import { LiveFrame } from "@/src/features/recorder/components/live-frame";
 import { useRecoveryOffer } from "@/src/features/recorder/hooks/use-recovery-offer";
 import { useEntryPoints } from "@/src/features/recorder/lock-screen/use-entry-points";
 import { emptyOutbox } from "@/src/features/sharing/hand-over";
+import { warmUpStage } from "@/src/features/wall/stage-loader";
 import { useOnForeground } from "@/src/lib/use-on-foreground";
 
 /** What runs, or is drawn, for as long as the app does. Navigation is ready by the time it mounts. */
 export function Services() {
   useCityNaming();
+  useEffect(warmUpStage, []);
   useEffect(emptyOutbox, []);
   useOnForeground(refreshAccess);
   useEffect(() => openDayOnTap(), []);

@@ -1,4 +1,3 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Fault, Waiting } from "@/src/components/blank-slate";
@@ -6,13 +5,10 @@ import { Screen } from "@/src/components/screen";
 import { EmptyWall } from "@/src/features/wall/components/empty-wall";
 import { RouteWall } from "@/src/features/wall/components/route-wall";
 import { useWallRoutes } from "@/src/features/wall/hooks/use-wall-routes";
-import { loadSkia } from "@/src/lib/skia";
 
 export function WallScreen() {
   const { t } = useTranslation();
   const { data: routes, error, refetch } = useWallRoutes();
-  // Skia loads while the routes are read. If it fails, the canvas asks again and says so.
-  useEffect(() => void loadSkia().catch(() => undefined), []);
   if (routes && routes.length > 0) return <RouteWall all={routes} />;
   return (
     <Screen title={t("tabs.Wall")}>

@@ -4,18 +4,15 @@ import { lazy, type ReactNode, Suspense, useCallback, useState } from "react";
 import { View } from "react-native";
 
 import { Waiting } from "@/src/components/blank-slate";
-import { loadSkia } from "@/src/lib/skia";
 import { useSize } from "@/src/lib/use-size";
 
 import { GridFooter } from "./grid-footer";
 import { GridView } from "./grid-view";
+import { loadStage } from "../stage-loader";
 import { RouteList } from "./route-list";
 import type { Arrangement } from "../domain/grid-rows";
 
-const SheetStage = lazy(async () => {
-  await loadSkia();
-  return { default: (await import("./sheet-stage")).SheetStage };
-});
+const SheetStage = lazy(async () => ({ default: (await loadStage()).SheetStage }));
 
 type Props = {
   routes: readonly WallRoute[];
