@@ -12,7 +12,7 @@ function paragraphsOf(text: string): string[] {
     .split(/\n\s*\n/)
     .map((paragraph) =>
       paragraph
-        .replace(/[-=*]{4,}/g, "")
+        .replace(/[-=*]{4,}|^#+ /gm, "")
         .replace(/\s+/g, " ")
         .trim(),
     )
