@@ -59,8 +59,9 @@ export const Paper = memo(function Paper({
     ? ({ accessible: true, role: "img", "aria-label": drawing.text.join("\n") } as const)
     : { "aria-hidden": true };
   return (
-    <View pointerEvents="none" {...reading}>
-      <Svg width={width} height={height} viewBox={`0 0 ${drawing.width} ${height / pointsPerDot}`}>
+    // A phone's Svg cuts a numeric size down to whole points, which would blur a printer's dots.
+    <View pointerEvents="none" style={{ width, height }} {...reading}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${drawing.width} ${height / pointsPerDot}`}>
         {elements}
       </Svg>
     </View>

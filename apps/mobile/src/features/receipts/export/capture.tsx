@@ -27,14 +27,16 @@ export function CaptureStage() {
   if (!current) return null;
 
   const { drawing, widthPx, settle } = current;
+  const pixels = { width: widthPx, height: Math.round((drawing.height * widthPx) / drawing.width) };
   const width = widthPx / PixelRatio.get();
   return (
     <View
       ref={stage}
+      testID="capture-stage"
       aria-hidden
       collapsable={false}
       style={{ position: "absolute", top: 0, left: -Math.ceil(width) * 2 }}
-      onLayout={() => requestAnimationFrame(() => settle(photograph(stage, widthPx)))}
+      onLayout={() => requestAnimationFrame(() => settle(photograph(stage, pixels)))}
     >
       <Paper drawing={drawing} width={width} />
     </View>

@@ -25,7 +25,7 @@ vi.mock("expo-image-manipulator", () => ({
 }));
 vi.mock("expo-file-system", () => import("@/test/fake-file-system"));
 
-test("a captured view is scaled to its exact width, loses its metadata, and leaves no file", async () => {
+test("a captured view is scaled to its exact size, loses its metadata, and leaves no file", async () => {
   const plain = PNG.sync.write(new PNG({ width: 3, height: 2 }));
   const exif = Buffer.from("\0\0\0\x06eXIfiPhone\0\0\0\0", "latin1");
   const afterHeader = 33;
@@ -36,12 +36,14 @@ test("a captured view is scaled to its exact width, loses its metadata, and leav
     ),
   );
 
-  expect(await photograph({ current: null }, 384)).toEqual(new Uint8Array(plain));
+  expect(await photograph({ current: null }, { width: 384, height: 256 })).toEqual(
+    new Uint8Array(plain),
+  );
   expect(captureRef).toHaveBeenCalledWith(
     expect.anything(),
     expect.objectContaining({ format: "png", useRenderInContext: true }),
   );
-  expect(resize).toHaveBeenCalledWith("file:///tmp/shot.png", { width: 384 });
+  expect(resize).toHaveBeenCalledWith("file:///tmp/shot.png", { width: 384, height: 256 });
   expect(releaseCapture).toHaveBeenCalledWith("/tmp/shot.png");
   expect(disk.files.size).toBe(0);
 });
