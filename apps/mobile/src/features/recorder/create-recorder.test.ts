@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it, vi } from "vitest";
 
 import { createCityNamer } from "@/src/features/cities/city-namer";
 import { listGeocoder } from "@/src/features/cities/geocoder/list-geocoder";
+import { damagedWorkoutIds } from "@/src/features/workouts/data/damage";
 import { readWorkout } from "@/src/features/workouts/data/read-workouts";
 import { createPhone } from "@/test/recording-phone";
 
@@ -200,4 +201,13 @@ it("Acceptance check 11: Offline city", async () => {
   geocoder.mockImplementation(listGeocoder);
   await namer.run();
   expect((await readWorkout(store, id)).cityName).toBe("Lisbon");
+});
+
+it("offers a run back, and reports it, when its stored session is damaged", async () => {
+  const { phone } = await recording();
+  phone.database.exec("UPDATE recordings SET state = 'rec', pauses_json = '[{'");
+
+  const workout = await finish((await phone.openApp()).recorder);
+  expect(workout.distanceM).toBeCloseTo(300, -1);
+  expect(damagedWorkoutIds.get()).toEqual([workout.id]);
 });

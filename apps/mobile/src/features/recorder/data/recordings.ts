@@ -1,9 +1,12 @@
+import { stableId } from "@route-receipt/workout";
 import { desc, eq, ne } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Store } from "@/db/store";
 import { fixes, recordings } from "@/db/tables/recorder";
+import { reportDamage } from "@/src/features/workouts/data/damage";
 import { inBatches } from "@/src/lib/batches";
+import { parseJson } from "@/src/lib/parse-json";
 
 import type { KeptFix } from "../domain/fix";
 import { type Session, SESSION_STATES } from "../domain/session";
@@ -20,11 +23,13 @@ export async function readUnfinished({ db }: Store): Promise<Session[]> {
     .from(recordings)
     .where(ne(recordings.state, "done"))
     .orderBy(recordings.startMs);
-  return rows.map(({ state, pausesJson, ...row }) => ({
-    ...row,
-    state: stateSchema.parse(state),
-    pauses: pausesSchema.parse(JSON.parse(pausesJson)),
-  }));
+  return rows.map(({ pausesJson, ...row }) => {
+    const state = stateSchema.safeParse(row.state).data;
+    const pauses = parseJson(pausesSchema, pausesJson);
+    // The fixes are worth more than a damaged field, so the run is still offered back.
+    if (!state || !pauses) reportDamage(stableId(row.id));
+    return { ...row, state: state ?? "recording", pauses: pauses ?? [] };
+  });
 }
 
 export function readFixes({ db }: Store, sessionId: string): Promise<KeptFix[]> {
