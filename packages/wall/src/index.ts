@@ -19,4 +19,10 @@ export { heatCeiling } from "./views/heat-scale";
 export { drawHighlight } from "./views/highlight";
 export { drawHeatKey, HEAT_KEY_SIZE } from "./views/keys";
 export * from "./views/sheet";
-export { printRoundDistance } from "./wording";
+export {
+  printRoundDistance,
+  printRouteCount,
+  printTotals,
+  wallWording,
+  type WallWording,
+} from "./wording";

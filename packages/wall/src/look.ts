@@ -1,10 +1,17 @@
 import type { Units, WorkoutType } from "@route-receipt/workout";
 
+import type { WallWording } from "./wording";
+
 export const WALL_VIEWS = ["line", "grid", "heat", "map"] as const;
 export type WallView = (typeof WALL_VIEWS)[number];
 
 export type WallTheme = "light" | "dark";
-export type Look = { theme: WallTheme; units: Units };
+export type Look = {
+  theme: WallTheme;
+  units: Units;
+  /** English, if left out. */
+  wording?: WallWording;
+};
 
 type Palette = {
   paper: string;

@@ -14,7 +14,7 @@ import { heatCeiling } from "./views/heat-scale";
 import { drawHeatKey, drawTypeKey, HEAT_KEY_SIZE } from "./views/keys";
 import { frameRound } from "./views/panels";
 import { drawSheet } from "./views/sheet";
-import { printRoundDistance, WORDING } from "./wording";
+import { printRoundDistance, wallWording, type WallWording, withCount } from "./wording";
 
 /** In points. */
 export const POSTER_SIZE: Size = { width: 600, height: 800 };
@@ -57,11 +57,14 @@ export async function drawPoster(
   ];
 }
 
-export function posterTitle(routes: readonly WallRoute[]): string {
+export function posterTitle(
+  routes: readonly WallRoute[],
+  wording: WallWording = wallWording,
+): string {
   const clusters = clusterRoutes(routes);
   return clusters.length > 1
-    ? WORDING.places(clusters.length)
-    : (clusters[0]?.cityName ?? WORDING.title);
+    ? withCount(wording.places, clusters.length)
+    : (clusters[0]?.cityName ?? wording.title);
 }
 
 async function drawView(
@@ -78,12 +81,15 @@ async function drawView(
   if (sheet.panels.length === 1) picture.push(frameRound({ ...PICTURE, x: 0, y: 0 }, theme));
   const key: Mark[] = [];
   if (view === "heat")
-    key.push({ x: -HEAT_KEY_SIZE.width, marks: drawHeatKey(heatCeiling(sheet), theme) });
-  if (view === "map") key.push(...drawTypeKey(typesOf(routes), theme));
+    key.push({ x: -HEAT_KEY_SIZE.width, marks: drawHeatKey(heatCeiling(sheet), options) });
+  if (view === "map") key.push(...drawTypeKey(typesOf(routes), options));
   return { view, picture, key };
 }
 
-function* drawTitle(routes: readonly WallRoute[], { title, theme }: PosterOptions): Drawing {
+function* drawTitle(
+  routes: readonly WallRoute[],
+  { title, theme, wording }: PosterOptions,
+): Drawing {
   const { ink, faint } = WALL_PALETTES[theme];
   const years = yearsOf(routes);
   const span = [...new Set([years[years.length - 1], years[0]])].join("–");
@@ -97,7 +103,7 @@ function* drawTitle(routes: readonly WallRoute[], { title, theme }: PosterOption
     align: "right",
   });
 
-  const text = (title?.trim() || posterTitle(routes)).toUpperCase();
+  const text = (title?.trim() || posterTitle(routes, wording)).toUpperCase();
   const maxWidth = PICTURE.width - letteringWidth(span, spanHeight) - 20;
   const fitting = Math.floor(maxWidth / letteringWidth(text, 1));
   const height = Math.max(TITLE_HEIGHT.min, Math.min(TITLE_HEIGHT.max, fitting));
@@ -105,16 +111,19 @@ function* drawTitle(routes: readonly WallRoute[], { title, theme }: PosterOption
   yield { d: `M${MARGIN} ${TOPS.rule}H${RIGHT}`, stroke: ink, strokeWidth: 0.8, dash: [3, 3.48] };
 }
 
-function* drawFigures(routes: readonly WallRoute[], { theme, units }: PosterOptions): Drawing {
+function* drawFigures(
+  routes: readonly WallRoute[],
+  { theme, units, wording = wallWording }: PosterOptions,
+): Drawing {
   const { ink, faint } = WALL_PALETTES[theme];
   const { count, distanceM, activeSeconds } = totalsOfRoutes(routes);
   const longestM = routes.reduce((most, { workout }) => Math.max(most, workout.distanceM ?? 0), 0);
   const hours = activeSeconds / 3600;
   const figures = [
-    [WORDING.labels.routes, printNumber(count)],
-    [WORDING.labels.distance, printRoundDistance(distanceM, units)],
-    [WORDING.labels.time, hours < 10 ? printClock(activeSeconds) : `${printNumber(hours)} h`],
-    ...(count > 1 ? [[WORDING.labels.longest, printRoundDistance(longestM, units)]] : []),
+    [wording.labels.routes, printNumber(count)],
+    [wording.labels.distance, printRoundDistance(distanceM, units)],
+    [wording.labels.time, hours < 10 ? printClock(activeSeconds) : `${printNumber(hours)} h`],
+    ...(count > 1 ? [[wording.labels.longest, printRoundDistance(longestM, units)]] : []),
   ];
   let x = MARGIN;
   for (const [label, value] of figures) {
@@ -124,11 +133,11 @@ function* drawFigures(routes: readonly WallRoute[], { theme, units }: PosterOpti
   }
 }
 
-function* drawColophon({ view, theme, freeMark }: PosterOptions): Drawing {
+function* drawColophon({ view, theme, freeMark, wording = wallWording }: PosterOptions): Drawing {
   const { faint } = WALL_PALETTES[theme];
   const setting = { y: TOPS.colophon, height: 10 };
-  const maker = WORDING.brand.toUpperCase();
-  yield lettering(freeMark ? `${maker} · ${WORDING.freeMark}` : maker, faint, {
+  const maker = wording.brand.toUpperCase();
+  yield lettering(freeMark ? `${maker} · ${wording.freeMark}` : maker, faint, {
     ...setting,
     x: MARGIN,
   });

@@ -1,4 +1,5 @@
 import { receiptWording } from "@route-receipt/receipt";
+import { wallWording } from "@route-receipt/wall";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
@@ -30,6 +31,7 @@ const english = {
   home: homeStrings,
   onboarding: onboardingStrings,
   paper: receiptWording,
+  poster: wallWording,
   receipts: receiptStrings,
   summaries: summaryStrings,
   wall: wallStrings,

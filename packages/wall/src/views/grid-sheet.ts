@@ -5,7 +5,7 @@ import { lettering } from "../drawing/lettering";
 import type { Drawing } from "../drawing/marks";
 import { type Look, WALL_PALETTES } from "../look";
 import { totalsOfRoutes, type WallRoute } from "../routes";
-import { printRoundDistance, printTotals } from "../wording";
+import { printRoundDistance, printTotals, wallWording } from "../wording";
 import { cellSpanM, type GridOptions, type GridSection, gridSections, traceCell } from "./grid";
 
 /** Under this side, in points, a cell's date and distance would be too small even in print. */
@@ -90,12 +90,12 @@ function fitSections(sections: GridSection[], size: Size): Plan {
 function* drawHeading(
   { title, routes }: GridSection,
   box: Size & { y: number },
-  { theme, units }: Look,
+  { theme, units, wording = wallWording }: Look,
 ): Drawing {
   const { ink, faint, rule } = WALL_PALETTES[theme];
   const setting = { y: box.y + 0.25 * box.height, height: 0.55 * box.height };
   yield lettering((title ?? "").toUpperCase(), ink, { ...setting, x: 0 });
-  yield lettering(printTotals(totalsOfRoutes(routes), units), faint, {
+  yield lettering(printTotals(totalsOfRoutes(routes), units, wording), faint, {
     ...setting,
     x: box.width,
     align: "right",

@@ -3,8 +3,8 @@ import { printNumber, type WorkoutType } from "@route-receipt/workout";
 import type { Size } from "../camera";
 import { lettering, letteringWidth } from "../drawing/lettering";
 import { type Drawing, rectPath } from "../drawing/marks";
-import { WALL_PALETTES, type WallTheme } from "../look";
-import { WORDING } from "../wording";
+import { WALL_PALETTES, type Look } from "../look";
+import { wallWording } from "../wording";
 import { HEAT_LEVELS, heatColour, heatShare, heatTicks } from "./heat-scale";
 
 export const HEAT_KEY_SIZE: Size = { width: 147, height: 32 };
@@ -12,10 +12,10 @@ export const HEAT_KEY_SIZE: Size = { width: 147, height: 32 };
 const TEXT_HEIGHT = 12;
 const RAMP = { y: 14, height: 5 } as const;
 
-export function* drawHeatKey(ceiling: number, theme: WallTheme): Drawing {
+export function* drawHeatKey(ceiling: number, { theme, wording = wallWording }: Look): Drawing {
   const { ink, faint } = WALL_PALETTES[theme];
   const { width, height } = HEAT_KEY_SIZE;
-  yield lettering(WORDING.heatKey.toUpperCase(), faint, { x: 0, y: 0, height: TEXT_HEIGHT });
+  yield lettering(wording.heatKey.toUpperCase(), faint, { x: 0, y: 0, height: TEXT_HEIGHT });
   for (let level = 0; level < HEAT_LEVELS; level++) {
     const x = (width * level) / HEAT_LEVELS;
     const fill = heatColour(level / (HEAT_LEVELS - 1), theme);
@@ -31,9 +31,12 @@ export function* drawHeatKey(ceiling: number, theme: WallTheme): Drawing {
 }
 
 /** Two lines of names with their colours, ending at x = 0. */
-export function* drawTypeKey(types: readonly WorkoutType[], theme: WallTheme): Drawing {
+export function* drawTypeKey(
+  types: readonly WorkoutType[],
+  { theme, wording = wallWording }: Look,
+): Drawing {
   const palette = WALL_PALETTES[theme];
-  const names = types.map((type) => WORDING.types[type].toUpperCase());
+  const names = types.map((type) => wording.types[type].toUpperCase());
   const columnWidth = 24 + Math.max(...names.map((name) => letteringWidth(name, TEXT_HEIGHT)));
   const columns = Math.ceil(types.length / 2);
   for (const [index, type] of types.entries()) {

@@ -5,7 +5,7 @@ import type { Cluster } from "../layout/clusters";
 import { overlap, type Pane, rectOnScreen, type Sheet } from "../layout/sheet";
 import { type Look, WALL_PALETTES, type WallTheme } from "../look";
 import { totalsOfRoutes } from "../routes";
-import { printTotals, WORDING } from "../wording";
+import { printRouteCount, printTotals, wallWording } from "../wording";
 
 /** Zooming in makes a caption readable, and then leaves it at that. */
 const TALLEST_CAPTION = 36;
@@ -33,19 +33,19 @@ export function* drawFrames({ panels }: Sheet, over: Viewport, look: Look): Draw
 function* drawCaption(
   { cityName, neighbours, routes }: Cluster,
   strip: Rect,
-  { theme, units }: Look,
+  { theme, units, wording = wallWording }: Look,
 ): Drawing {
   const { ink, faint } = WALL_PALETTES[theme];
   const { x, y, width: maxWidth } = strip;
   const room = Math.min(TALLEST_CAPTION, strip.height);
 
-  const city = (cityName ?? WORDING.unknownCity).toUpperCase();
+  const city = (cityName ?? wording.unknownCity).toUpperCase();
   const name = neighbours > 0 ? `${city} +${neighbours}` : city;
   const nameHeight = room * Math.max(0.34, Math.min(0.5, maxWidth / letteringWidth(name, room)));
   yield lettering(name, ink, { x, y: y + room * 0.62 - nameHeight, height: nameHeight, maxWidth });
 
   const setting = { x, y: y + room * 0.62, height: room * 0.375, maxWidth };
-  const totals = printTotals(totalsOfRoutes(routes), units);
+  const totals = printTotals(totalsOfRoutes(routes), units, wording);
   const isRoomy = letteringWidth(totals, setting.height) <= maxWidth;
-  yield lettering(isRoomy ? totals : WORDING.routes(routes.length), faint, setting);
+  yield lettering(isRoomy ? totals : printRouteCount(routes.length, wording), faint, setting);
 }

@@ -1,8 +1,6 @@
 export const wallStrings = {
   views: { line: "Line", grid: "Grid", heat: "Heat", map: "Map" },
   view: "View",
-  routes_one: "{{number}} route",
-  routes_other: "{{number}} routes",
   picture: "{{view}} view of {{routes}}. Choose Show as list to hear each route.",
   hints: {
     noMap: "The map can't be read. This is line art.",

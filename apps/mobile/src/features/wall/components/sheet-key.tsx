@@ -7,16 +7,17 @@ import { DrawingView } from "@/src/components/canvas/drawing-view";
 import { useTheme } from "@/src/components/theme/theme-scope";
 
 import { Hint } from "./footer";
+import { useLook } from "../hooks/use-look";
 
 type Props = { sheet: Sheet };
 
 export function HeatKey({ sheet }: Props) {
   const { t } = useTranslation("wall");
-  const { scheme } = useTheme();
+  const look = useLook();
   const ceiling = useMemo(() => heatCeiling(sheet), [sheet]);
   return (
     <View accessible role="img" aria-label={t("heatKey", { ceiling })}>
-      <DrawingView drawing={[...drawHeatKey(ceiling, scheme)]} size={HEAT_KEY_SIZE} />
+      <DrawingView drawing={[...drawHeatKey(ceiling, look)]} size={HEAT_KEY_SIZE} />
     </View>
   );
 }

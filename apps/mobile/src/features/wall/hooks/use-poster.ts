@@ -40,7 +40,10 @@ export function usePoster(routes: readonly WallRoute[], design: PosterDesign) {
       if (visible.length === 0) return null;
       const options = { ...previewed, atlas, signal, scale: PREVIEW_SCALE };
       const base64 = await renderPoster(visible, options, (image) => image.encodeToBase64());
-      return { uri: `data:image/png;base64,${base64}`, defaultTitle: posterTitle(visible) };
+      return {
+        uri: `data:image/png;base64,${base64}`,
+        defaultTitle: posterTitle(visible, design.wording),
+      };
     },
     placeholderData: keepPreviousData,
     gcTime: 0,

@@ -1,14 +1,14 @@
-import { printRoundDistance } from "@route-receipt/wall";
-import { printDate, printNumber, type Totals, type Workout } from "@route-receipt/workout";
+import { printRoundDistance, printRouteCount, printTotals } from "@route-receipt/wall";
+import { printDate, type Totals, type Workout } from "@route-receipt/workout";
 import { useTranslation } from "react-i18next";
 
-import { useSettings } from "@/src/features/settings/hooks/use-settings";
+import { useLook } from "./use-look";
 
 /** The phrases that several parts of the wall put together in the same way. */
 export function useWording() {
   const { t } = useTranslation(["wall", "common"]);
-  const { units } = useSettings();
-  const routes = (count: number) => t("routes", { count, number: printNumber(count) });
+  const { units, wording } = useLook();
+  const routes = (count: number) => printRouteCount(count, wording);
   const distance = ({ distanceM }: Pick<Workout, "distanceM">) =>
     printRoundDistance(distanceM ?? 0, units);
   const city = ({ cityName }: Pick<Workout, "cityName">) => cityName ?? t("common:unknownCity");
@@ -16,7 +16,7 @@ export function useWording() {
     routes,
     distance,
     city,
-    totals: (totals: Totals) => `${routes(totals.count)} · ${distance(totals)}`,
+    totals: (totals: Totals) => printTotals(totals, units, wording),
     /** For a screen reader. */
     route: (workout: Workout) =>
       [
