@@ -1,9 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { usePrefetchQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useTheme } from "@/src/components/theme/theme-scope";
 import { useWasOnboarded } from "@/src/features/onboarding/use-onboarding";
+import { veilQuery } from "@/src/features/privacy/hooks/use-veil";
+import { useEntitlement } from "@/src/features/pro/hooks/use-entitlement";
 import { navigator, type StackRoutes } from "@/src/lib/routes";
 
 import { linking } from "./linking";
@@ -24,6 +27,9 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootStack() {
   const { scheme, colours } = useTheme();
+  // React holds a screen that has suspended back for 300 ms, so what most screens need is read here.
+  usePrefetchQuery(veilQuery);
+  useEntitlement();
   const wasOnboarded = useWasOnboarded();
   const [isReady, setReady] = useState(false);
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { SheetView, WallRoute, WallView } from "@route-receipt/wall";
-import { lazy, type ReactNode, Suspense, useCallback, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { View } from "react-native";
 
 import { Waiting } from "@/src/components/blank-slate";
@@ -8,11 +8,9 @@ import { useSize } from "@/src/lib/use-size";
 
 import { GridFooter } from "./grid-footer";
 import { GridView } from "./grid-view";
-import { loadStage } from "../stage-loader";
+import { useStage } from "../stage-loader";
 import { RouteList } from "./route-list";
 import type { Arrangement } from "../domain/grid-rows";
-
-const SheetStage = lazy(async () => ({ default: (await loadStage()).SheetStage }));
 
 type Props = {
   routes: readonly WallRoute[];
@@ -36,6 +34,7 @@ export function WallBody({
   onChooseCity,
 }: Props) {
   const navigation = useNavigation();
+  const stage = useStage();
   const [size, onLayout] = useSize();
   const [sheetView, setSheetView] = useState<SheetView>("line");
   if (view !== "grid" && view !== sheetView) setSheetView(view);
@@ -48,8 +47,8 @@ export function WallBody({
     <View className="flex-1 border-t border-border" onLayout={onLayout}>
       {size && (
         <Tier isCovered={view === "grid" || listed !== null}>
-          <Suspense fallback={<Waiting />}>
-            <SheetStage
+          {stage ? (
+            <stage.SheetStage
               routes={routes}
               view={sheetView}
               size={size}
@@ -57,7 +56,9 @@ export function WallBody({
               onList={onList}
               onChooseCity={onChooseCity}
             />
-          </Suspense>
+          ) : (
+            <Waiting />
+          )}
         </Tier>
       )}
       {size && view === "grid" && (
