@@ -24,5 +24,5 @@ export const homeStrings = {
   damaged_one: "1 workout can't be read",
   damaged_other: "{{count}} workouts can't be read",
   damagedMessage:
-    "The stored record is damaged. All others are fine, and importing it again repairs it.",
+    "The stored record is damaged. All others are fine. If it came from a file, importing that again repairs it.",
 } as const;
