@@ -17,7 +17,13 @@ export type Reference = {
   maxStepM: number;
   maxStepSeconds: number;
   backwardTimeSteps: number;
-  sessions?: { type: string; deviceElapsedSeconds: number; deviceDistanceM: number }[];
+  sessions?: {
+    type: string;
+    typeInFile: string;
+    deviceStartUtc: string;
+    deviceElapsedSeconds: number;
+    deviceDistanceM: number;
+  }[];
 };
 
 export type HistoryReference = {

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { pointsIn, segmentsOf, type Track, type WorkoutType } from "@route-receipt/workout";
 import { readWorkoutFiles } from "@route-receipt/workout-files";
 
-import { compare, readExpected } from "./expected";
+import { compare, readExpected, type Reference } from "./expected";
 import type { Step } from "./step";
 import { findFiles } from "../../apps/cli/src/disk-files";
 import { createOdometer } from "../../apps/mobile/src/features/recorder/domain/odometer";
@@ -11,10 +11,8 @@ import { createOdometer } from "../../apps/mobile/src/features/recorder/domain/o
 const TOLERANCE = 0.02;
 /** Files give no accuracy. This is a phone's under an open sky. */
 const ACCURACY_M = 5;
-/** Any shorter, and the few metres that the recorder waits for at each end are most of the tolerance. */
-const SHORTEST_M = 1000;
-/** A distance summed from raw points includes their jitter, which the recorder is there to leave out. */
-const LEAST_SHARE_NEAR_RAW_SUM = 0.9;
+/** A line's length includes any spike, and a last few slow steps that look like standing. */
+const LINE_SLACK_M = 30;
 
 function replay(type: WorkoutType, track: Track): number {
   const odometer = createOdometer(type);
@@ -25,38 +23,47 @@ function replay(type: WorkoutType, track: Track): number {
   return odometer.distanceM();
 }
 
-/** Real tracks fed to the recorder's odometer as fixes. Each distance that a device states must be met. */
+/** One exporter stamps its points a second apart, and gives the last point the time left over. */
+function hasMadeUpTimes({ pointCount, elapsedSeconds, maxStepSeconds }: Reference): boolean {
+  return maxStepSeconds > pointCount && elapsedSeconds === pointCount - 2 + maxStepSeconds;
+}
+
+/** Mostly standing, which the watch counted as distance and the recorder must not. */
+function isTransition({ sessions = [] }: Reference, startMs: number): boolean {
+  return sessions.some(
+    ({ typeInFile, deviceStartUtc }) =>
+      typeInFile === "transition" && Date.parse(deviceStartUtc) === startMs,
+  );
+}
+
+/**
+ * Real tracks, fed to the recorder's odometer as fixes. The reference is the distance that the
+ * device states, or else the length of the line. The step for workout files has checked both.
+ */
 export const checkRecorder: Step = async function* (folder) {
-  const unstated: { recordedM: number; rawM: number }[] = [];
+  const errors: number[] = [];
   for (const [name, reference] of readExpected(folder)) {
-    if (!("pointCount" in reference) || reference.type === "multisport") continue;
-    const { deviceDistanceM, computedDistanceM } = reference;
-    if (computedDistanceM === null || computedDistanceM < SHORTEST_M) continue;
+    if (!("pointCount" in reference) || hasMadeUpTimes(reference)) continue;
 
     for await (const found of readWorkoutFiles(findFiles([join(folder, name)]).files)) {
       if ("reason" in found || !found.route) continue;
-      const recordedM = replay(found.workout.type, found.route.track);
-      if (!deviceDistanceM) unstated.push({ recordedM, rawM: computedDistanceM });
-      else
-        yield {
-          name: `${name}, recorded`,
-          problems: compare("distance", recordedM, deviceDistanceM, TOLERANCE * deviceDistanceM),
-        };
+      const { type, startMs, distanceM } = found.workout;
+      if (!distanceM || isTransition(reference, startMs)) continue;
+
+      const recordedM = replay(type, found.route.track);
+      const slackM = Math.max(TOLERANCE * distanceM, reference.deviceDistanceM ? 0 : LINE_SLACK_M);
+      errors.push(Math.abs(recordedM / distanceM - 1));
+      yield {
+        name: `${name}, recorded`,
+        problems: compare("distance", recordedM, distanceM, slackM),
+      };
     }
   }
-  if (unstated.length === 0) return;
-
-  const total = (key: "recordedM" | "rawM") => unstated.reduce((sum, one) => sum + one[key], 0);
-  const near = unstated.filter(
-    ({ recordedM, rawM }) => Math.abs(recordedM / rawM - 1) <= TOLERANCE,
-  );
-  const tally = `${near.length} of ${unstated.length} within 2% of the sum of their raw points`;
+  const nearCount = errors.filter((error) => error <= TOLERANCE).length;
+  const tally = `${nearCount} of ${errors.length} within 2%`;
   yield {
-    name: "tracks with no stated distance, recorded",
-    problems: [
-      ...compare("their total", total("recordedM"), total("rawM"), TOLERANCE * total("rawM")),
-      ...(near.length < LEAST_SHARE_NEAR_RAW_SUM * unstated.length ? [`only ${tally}`] : []),
-    ],
-    note: `${tally}, and ${((100 * total("recordedM")) / total("rawM")).toFixed(1)}% of it in total`,
+    name: "all tracks, recorded",
+    problems: nearCount < 0.99 * errors.length ? [`only ${tally}`] : [],
+    note: tally,
   };
 };

@@ -51,7 +51,7 @@ function setUp(replacement?: Geocoder) {
 
 afterEach(() => vi.useRealTimers());
 
-it("Acceptance check 11: Offline city", async () => {
+it("says that it is waiting while offline, and names the city afterwards", async () => {
   const { add, names, namer, network } = setUp();
   network.isOnline = false;
   await add([LISBON], { origin: "recorder" });

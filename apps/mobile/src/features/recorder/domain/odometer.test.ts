@@ -7,28 +7,37 @@ const START_MS = Date.UTC(2026, 4, 3, 6, 30);
 const ORIGIN = { lat: 41.39, lon: 2.17 };
 const SEEDS = Array.from({ length: 30 }, (_, index) => `seed ${index}`);
 
-const fixAt = (seconds: number, eastM: number, northM = 0) => ({
+const fixAt = (seconds: number, eastM: number, northM = 0, accuracyM = 5) => ({
   ...displace(ORIGIN, eastM, northM),
   timeMs: START_MS + seconds * 1000,
   altM: null,
-  accuracyM: 5,
+  accuracyM,
 });
 
-/** An error of 3 m along one axis. It takes `memorySeconds` to forget itself: 0 is jitter, and more is drift. */
-function noise(seed: string, memorySeconds: number) {
+/** An error of 3 m along one axis. It takes `memorySeconds` to forget itself, and `ease` to change course. */
+function noise(seed: string, memorySeconds: number, ease: number) {
   const random = seededRandom(seed);
   const normal = () =>
     3 * Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
   const kept = Math.exp(-1 / memorySeconds);
-  let errorM = normal();
-  return () => (errorM = kept * errorM + Math.sqrt(1 - kept ** 2) * normal());
+  let rawM = normal();
+  let [onceM, twiceM] = [rawM, rawM];
+  return () => {
+    rawM = kept * rawM + Math.sqrt(1 - kept ** 2) * normal();
+    onceM += (rawM - onceM) / ease;
+    return (twiceM += (onceM - twiceM) / ease);
+  };
 }
 
 /** One fix a second, along a straight road. */
-function travel(seconds: number, eastAt: (second: number) => number, error = [() => 0, () => 0]) {
+function travel(
+  seconds: number,
+  eastAt: (second: number) => number,
+  error = [(_: number) => 0, (_: number) => 0],
+) {
   const odometer = createOdometer("run");
   for (let second = 0; second <= seconds; second++)
-    odometer.add(fixAt(second, eastAt(second) + error[0](), error[1]()), 0);
+    odometer.add(fixAt(second, eastAt(second) + error[0](second), error[1](second)), 0);
   return odometer;
 }
 
@@ -42,24 +51,72 @@ const settle = (odometer: ReturnType<typeof createOdometer>) =>
   });
 
 describe.each([
-  ["jitter", 0],
-  ["drift", 30],
-])("with %s", (_, memorySeconds) => {
+  ["jitter", 0, 1],
+  ["rough drift", 30, 1],
+  ["smooth drift", 30, 3],
+])("with %s", (_, memorySeconds, ease) => {
   const error = (seed: string) =>
-    ["east", "north"].map((axis) => noise(seed + axis, memorySeconds));
+    ["east", "north"].map((axis) => noise(seed + axis, memorySeconds, ease));
 
-  test("ten minutes of standing add under 20 m", () => {
-    const distancesM = SEEDS.map((seed) => travel(600, () => 0, error(seed)).distanceM());
-    expect(Math.max(...distancesM)).toBeLessThan(20);
+  test.each([
+    ["from the start", 0],
+    ["after a walk", 1.4],
+    ["after a run", 3],
+  ])("ten minutes of standing %s add under 20 m", (_, speed) => {
+    const eastAt = (second: number) => speed * Math.min(second, 100);
+    for (const seed of SEEDS) {
+      const [before, after] = [100, 700].map((seconds) => travel(seconds, eastAt, error(seed)));
+      expect(after.distanceM() - before.distanceM()).toBeLessThan(20);
+    }
   });
 
-  test("a run is no more than 4% too long", () => {
+  test.each([
+    ["a walk", 1.5],
+    ["a run", 3],
+  ])("%s is at most 4 in 100 too long", (_, speed) => {
     for (const seed of SEEDS) {
-      const distanceM = travel(600, (second) => 3 * second, error(seed)).distanceM();
+      const distanceM = travel(1800 / speed, (second) => speed * second, error(seed)).distanceM();
       expect(distanceM).toBeGreaterThan(1770);
       expect(distanceM).toBeLessThan(1800 * 1.04);
     }
   });
+});
+
+test("jitter that sets in only at a stop adds under 20 m", () => {
+  for (const seed of SEEDS) {
+    const error = ["east", "north"]
+      .map((axis) => noise(seed + axis, 0, 1))
+      .map((errorM) => (second: number) => (second > 100 ? errorM() : 0));
+    expect(travel(700, (second) => 1.4 * Math.min(second, 100), error).distanceM()).toBeLessThan(
+      160,
+    );
+  }
+});
+
+test("a slow climb counts whole, with its hairpins and its breathers", () => {
+  const odometer = createOdometer("hike");
+  let walkedM = 0;
+  for (let second = 0; second <= 6000; second++) {
+    if (second % 60 < 45) walkedM += 0.6;
+    const acrossM = 15 - Math.abs(((0.8 * walkedM) % 30) - 15);
+    odometer.add(fixAt(second, acrossM, 0.6 * walkedM), 0);
+  }
+  expect(odometer.distanceM() / walkedM).toBeGreaterThan(0.98);
+  expect(odometer.distanceM()).toBeLessThanOrEqual(walkedM);
+});
+
+test.each([5, 12, 20])("laps of a small park count whole at an accuracy of %i m", (accuracyM) => {
+  const odometer = createOdometer("run");
+  for (let second = 0; second <= 600; second++) {
+    const angle = (3 * second) / 30;
+    odometer.add(fixAt(second, 30 * Math.cos(angle), 30 * Math.sin(angle), accuracyM), 0);
+  }
+  expect(odometer.distanceM() / 1800).toBeCloseTo(1, 1.7);
+});
+
+test("standing before End slows the last split alone", () => {
+  const { route } = settle(travel(620, (second) => 4 * Math.min(second, 500)));
+  expect(route.splits.km[0].seconds).toBe(250);
 });
 
 test("the live distance is the length of the track that is saved", () => {

@@ -6,13 +6,13 @@ import {
   trackFromSegments,
 } from "@route-receipt/workout";
 
-const POINTS_IN_A_PIECE = 32;
+const POINTS_IN_A_PIECE = 64;
 
 /** The route so far. */
 type Trail = {
   add(point: RoutePoint, opensSegment: boolean): void;
-  /** With one more point at its end, if one is given. */
-  track(tail: RoutePoint | null): Track;
+  /** With these points at its end. */
+  track(ending: RoutePoint[]): Track;
   /** The route in pieces. Only the last is worked out again, however long the workout is. */
   outlines(): Outline[];
 };
@@ -36,9 +36,9 @@ export function createTrail(): Trail {
       piece.push(point);
       segment.push(point);
     },
-    track: (tail) =>
+    track: (ending) =>
       trackFromSegments(
-        segments.map((points) => (tail && points === segments.at(-1) ? [...points, tail] : points)),
+        segments.map((points) => (points === segments.at(-1) ? points.concat(ending) : points)),
       ),
     outlines: () => finished.concat(outlinesOf(piece)),
   };
