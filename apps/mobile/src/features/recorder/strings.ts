@@ -15,6 +15,7 @@ export const recorderStrings = {
   pace: "Pace",
   speed: "Speed",
   map: "Map of your route so far",
+  noFix: "GPS finds you fastest under open sky.",
   reception: {
     searching: "Searching for GPS",
     weak: "GPS too weak",

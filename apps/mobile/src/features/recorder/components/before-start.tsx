@@ -1,4 +1,4 @@
-import { isRouteType, WORKOUT_TYPES, type WorkoutType } from "@route-receipt/workout";
+import { isRouteType, printClock, WORKOUT_TYPES, type WorkoutType } from "@route-receipt/workout";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,6 +16,7 @@ import { readLastType } from "../data/recordings";
 import { usePreviewFix } from "../hooks/use-preview-fix";
 import { recorder } from "../recorder";
 import { ActionBar } from "./action-bar";
+import { Reading } from "./reading";
 import { SignalMap } from "./signal-map";
 
 const GROUPS = [
@@ -43,7 +44,13 @@ export function BeforeStart() {
     <>
       <ScreenBody>
         <LocationNotice />
-        {needsGps ? <SignalMap {...preview} /> : <View className="flex-1" />}
+        {needsGps ? (
+          <SignalMap {...preview} />
+        ) : (
+          <View className="flex-1 justify-center">
+            <Reading span="whole" isIdle name={t("time")} value={printClock(0)} />
+          </View>
+        )}
         {GROUPS.map(({ name, types }) => (
           <View key={name} role="radiogroup" aria-label={t(name)} className="gap-1.5">
             <Label size="caption" tone="muted">

@@ -12,10 +12,12 @@ type Props = {
   unit?: string;
   /** Half readings share a row. */
   span: "whole" | "half";
+  /** Greyed while it is not counting. */
+  isIdle: boolean;
 };
 
 /** A figure as large as its space allows, to be read at arm's length. */
-export function Reading({ name, value, unit, span }: Props) {
+export function Reading({ name, value, unit, span, isIdle }: Props) {
   const width = Math.min(useWindowDimensions().width, WIDEST_COLUMN) - 48;
   const fontSize = Math.floor(
     width / (span === "whole" ? 1 : 2) / (Math.max(value.length, 5.5) * FIGURE_WIDTH),
@@ -30,6 +32,7 @@ export function Reading({ name, value, unit, span }: Props) {
     >
       <Label
         size="display"
+        tone={isIdle ? "muted" : "text"}
         allowFontScaling={false}
         style={{ fontSize, lineHeight: fontSize * 1.15, fontVariant: ["tabular-nums"] }}
       >

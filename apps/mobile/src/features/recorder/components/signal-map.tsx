@@ -25,7 +25,16 @@ export const SignalMap = memo(function SignalMap({ routes, fix, reception }: Pro
   const { t } = useTranslation("recorder");
   return (
     <View className="min-h-32 flex-1 overflow-hidden rounded-card border border-border">
-      <RouteMap label={t("map")} routes={routes} position={fix} />
+      {fix ? (
+        <RouteMap label={t("map")} routes={routes} position={fix} />
+      ) : (
+        <View className="flex-1 items-center justify-center gap-2 bg-card px-6 pb-4 pt-10">
+          <Icon name="locate-outline" size={32} tone="muted" />
+          <Label size="small" tone="muted" className="text-center">
+            {t("noFix")}
+          </Label>
+        </View>
+      )}
       <View
         aria-live="polite"
         className="pointer-events-none absolute left-2 top-2 flex-row items-center gap-1.5 rounded-full border border-border bg-page px-2.5 py-1"

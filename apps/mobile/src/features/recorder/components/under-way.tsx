@@ -54,15 +54,15 @@ export function UnderWay({ live, onEnd }: Props) {
           <>
             <LocationNotice />
             <SignalMap routes={routes} fix={latestFix} reception={receptionOf(latestFix, nowMs)} />
-            <Reading span="whole" name={t("distance")} {...route.distance} />
+            <Reading span="whole" isIdle={isPaused} name={t("distance")} {...route.distance} />
             <View className="flex-row items-end gap-3">
-              <Reading span="half" name={t("time")} value={time} />
-              <Reading span="half" name={t(route.tempo.kind)} {...route.tempo} />
+              <Reading span="half" isIdle={isPaused} name={t("time")} value={time} />
+              <Reading span="half" isIdle={isPaused} name={t(route.tempo.kind)} {...route.tempo} />
             </View>
           </>
         ) : (
           <View className="flex-1 justify-center">
-            <Reading span="whole" name={t("time")} value={time} />
+            <Reading span="whole" isIdle={isPaused} name={t("time")} value={time} />
           </View>
         )}
       </ScreenBody>
