@@ -1,6 +1,6 @@
 import { DAY_MS, leg, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 
-import { seedHealthStore, waitForImport } from "./support/health";
+import { healthWorkout, seedHealthStore, waitForImport } from "./support/health";
 import { button } from "./support/locators";
 import { expect, openApp, test } from "./support/test";
 
@@ -13,17 +13,11 @@ function workoutOf(sourceId, type, daysBefore, metres, { lateMs = 0, hasRoute = 
     speed: type === "ride" ? 8 : 4,
     everySeconds: 5,
   });
-  const summary = {
-    sourceId,
-    sourceApp: sourceId,
-    origin: "health",
-    type,
-    startMs: points[0].timeMs,
-    endMs: points.at(-1).timeMs,
-    distanceM: metres,
-    utcOffsetMinutes: 60,
-  };
-  return { summary, segments: hasRoute ? [points] : undefined };
+  const withRoute = healthWorkout(
+    { sourceId, sourceApp: sourceId, type, distanceM: metres },
+    points,
+  );
+  return hasRoute ? withRoute : { summary: withRoute.summary };
 }
 
 async function passOnboarding(page) {

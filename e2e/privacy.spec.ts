@@ -3,7 +3,7 @@ import { displace, outlineOf, trackFromSegments } from "@route-receipt/workout";
 import { DAY_MS, leg, LISBON, MAY_MORNING_MS, settledAlong } from "@route-receipt/workout/testing";
 
 import { alphaAt, exportedBy, shareUnlike } from "./support/exports";
-import { seedHealthStore, waitForImport } from "./support/health";
+import { healthWorkout, seedHealthStore, waitForImport } from "./support/health";
 import { button } from "./support/locators";
 import { expect, openApp, test } from "./support/test";
 
@@ -15,16 +15,7 @@ function runOn(day, eastM = 1200) {
   const north = leg({ startMs, metres: 188, bearing: 0 });
   const east = leg({ startMs: startMs + 47_000, from: displace(LISBON, 0, 188), metres: eastM });
   const points = [...north, ...east.slice(1)];
-  const summary = {
-    sourceId: `run ${day}`,
-    sourceApp: "Watch",
-    origin: "health",
-    type: "run",
-    startMs,
-    endMs: points.at(-1).timeMs,
-    utcOffsetMinutes: 60,
-  };
-  return { summary, segments: [points], east };
+  return { ...healthWorkout({ sourceId: `run ${day}` }, points), east };
 }
 const RUN = runOn(0);
 /** Stays inside the zone, so that a masked receipt has no route at all. */

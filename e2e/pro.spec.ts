@@ -2,23 +2,17 @@ import { tinyPack } from "@route-receipt/wall/tiny-pack";
 import { DAY_MS, LISBON, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 
 import { exportedBy } from "./support/exports";
-import { readHealthStore, seedHealthStore, waitForImport } from "./support/health";
+import { healthWorkout, readHealthStore, seedHealthStore, waitForImport } from "./support/health";
 import { button, radio } from "./support/locators";
 import { PRO_STORAGE, tellStore } from "./support/pro";
 import { expect, openApp, test } from "./support/test";
 
-const RUN = {
-  summary: {
-    sourceId: "run",
-    sourceApp: "Watch",
-    origin: "health",
-    type: "run",
-    startMs: MAY_MORNING_MS,
-    endMs: MAY_MORNING_MS + 1_500_000,
-    distanceM: 5000,
-    utcOffsetMinutes: 60,
-  },
-};
+const RUN = healthWorkout({
+  sourceId: "run",
+  startMs: MAY_MORNING_MS,
+  endMs: MAY_MORNING_MS + 1_500_000,
+  distanceM: 5000,
+});
 
 const paywall = (page) => page.getByRole("heading", { name: "Route Receipt Pro" });
 const monthReceipt = (page) => page.getByRole("img", { name: /MONTH[\s\S]*5\.00/i });

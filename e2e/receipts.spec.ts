@@ -2,21 +2,17 @@ import { printReceipt } from "@route-receipt/receipt";
 import { leg, MAY_MORNING_MS, settled } from "@route-receipt/workout/testing";
 
 import { alphaAt, exportedBy, shareUnlike } from "./support/exports";
-import { seedHealthStore, waitForImport } from "./support/health";
+import { healthWorkout, seedHealthStore, waitForImport } from "./support/health";
 import { PRO_STORAGE } from "./support/pro";
 import { expect, openApp, test } from "./support/test";
 
-const summaryOf = (type, startMs, seconds) => ({
-  sourceId: type,
-  sourceApp: "Watch",
-  origin: "health",
-  type,
-  startMs,
-  endMs: startMs + seconds * 1000,
-  utcOffsetMinutes: 60,
+const STRENGTH = healthWorkout({
+  sourceId: "strength",
+  type: "strength",
+  startMs: MAY_MORNING_MS + 36e6,
+  endMs: MAY_MORNING_MS + 36e6 + 2_700_000,
 });
-const STRENGTH = { summary: summaryOf("strength", MAY_MORNING_MS + 36e6, 2700) };
-const RUN = { summary: summaryOf("run", MAY_MORNING_MS, 625), segments: [leg({ metres: 2500 })] };
+const RUN = healthWorkout({ sourceId: "run" }, leg({ metres: 2500 }));
 
 const button = (page, name) => page.getByRole("button", { name, exact: true });
 const paper = (page) => page.getByRole("img", { name: /ROUTE RECEIPT|LEGS/i });

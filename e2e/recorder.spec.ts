@@ -85,3 +85,22 @@ test("without location only route-less types start, and a short workout can be d
   await button(page, "Close").click();
   await expect(page.getByText("Record or import your first workout")).toBeVisible();
 });
+
+test("a run recorded offline prints Unknown, then its city once back online", async ({ page }) => {
+  const move = await scriptGps(page);
+  await openApp(page, { path: "/profile" });
+  // A browser fetches the sound only when it plays.
+  await page.getByRole("switch", { name: "Printer sound" }).click();
+  await page.getByRole("tab", { name: "Home" }).click();
+  await button(page, "Record").click();
+  await start(page, "Run");
+  await move(0, 1);
+  await move(500, 150);
+  await page.context().setOffline(true);
+  await button(page, "Hold to End").press("Enter");
+  await button(page, "End").click();
+  await expect(page.getByRole("img", { name: /ROUTE RECEIPT.*Unknown/is })).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(page.getByRole("img", { name: /ROUTE RECEIPT.*Lisbon/is })).toBeVisible();
+});

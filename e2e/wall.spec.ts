@@ -2,7 +2,7 @@ import { displace } from "@route-receipt/workout";
 import { DAY_MS, leg, LISBON, MAY_MORNING_MS } from "@route-receipt/workout/testing";
 
 import { exportedBy } from "./support/exports";
-import { seedHealthStore, waitForImport } from "./support/health";
+import { healthWorkout, seedHealthStore, waitForImport } from "./support/health";
 import { button, radio } from "./support/locators";
 import { PRO_STORAGE } from "./support/pro";
 import { expect, openApp, test } from "./support/test";
@@ -12,15 +12,7 @@ const canvas = (page) => page.getByRole("img", { name: / view of / });
 function runOn(day, from, metres) {
   const startMs = MAY_MORNING_MS + day * DAY_MS;
   const points = leg({ startMs, from, metres, everySeconds: 5 });
-  const summary = {
-    sourceId: `run ${day}`,
-    sourceApp: "Watch",
-    origin: "health",
-    type: "run",
-    startMs,
-    endMs: points.at(-1).timeMs,
-  };
-  return { summary, segments: [points] };
+  return healthWorkout({ sourceId: `run ${day}` }, points);
 }
 
 /** Lisbon has a street run twice, and another 400 m north of it. */

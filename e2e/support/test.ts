@@ -5,7 +5,9 @@ export const test = base.extend<{ watchdog: void }>({
   watchdog: [
     async ({ context, baseURL }, run) => {
       const problems: string[] = [];
-      context.on("weberror", (error) => problems.push(`Thrown: ${error.error().stack}`));
+      context.on("weberror", (error) =>
+        problems.push(`Thrown: ${error.error().stack || error.error().message}`),
+      );
       context.on("request", (request) => {
         const url = request.url();
         if (/^https?:/.test(url) && !url.startsWith(`${baseURL}/`))
