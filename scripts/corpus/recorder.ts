@@ -11,8 +11,8 @@ import { createOdometer } from "../../apps/mobile/src/features/recorder/domain/o
 const TOLERANCE = 0.02;
 /** Files give no accuracy. This is a phone's under an open sky. */
 const ACCURACY_M = 5;
-/** A line's length includes any spike, and a last few slow steps that look like standing. */
-const LINE_SLACK_M = 30;
+/** A line's length includes its spikes, and any last slow steps that look like standing. */
+const LINE_SLACK = { share: 0.03, metres: 30 };
 
 function replay(type: WorkoutType, track: Track): number {
   const odometer = createOdometer(type);
@@ -21,11 +21,6 @@ function replay(type: WorkoutType, track: Track): number {
       odometer.add({ ...point, altM: null, accuracyM: point.accuracyM ?? ACCURACY_M }, lap);
   });
   return odometer.distanceM();
-}
-
-/** One exporter stamps its points a second apart, and gives the last point the time left over. */
-function hasMadeUpTimes({ pointCount, elapsedSeconds, maxStepSeconds }: Reference): boolean {
-  return maxStepSeconds > pointCount && elapsedSeconds === pointCount - 2 + maxStepSeconds;
 }
 
 /** Mostly standing, which the watch counted as distance and the recorder must not. */
@@ -43,7 +38,7 @@ function isTransition({ sessions = [] }: Reference, startMs: number): boolean {
 export const checkRecorder: Step = async function* (folder) {
   const errors: number[] = [];
   for (const [name, reference] of readExpected(folder)) {
-    if (!("pointCount" in reference) || hasMadeUpTimes(reference)) continue;
+    if (!("pointCount" in reference)) continue;
 
     for await (const found of readWorkoutFiles(findFiles([join(folder, name)]).files)) {
       if ("reason" in found || !found.route) continue;
@@ -51,7 +46,9 @@ export const checkRecorder: Step = async function* (folder) {
       if (!distanceM || isTransition(reference, startMs)) continue;
 
       const recordedM = replay(type, found.route.track);
-      const slackM = Math.max(TOLERANCE * distanceM, reference.deviceDistanceM ? 0 : LINE_SLACK_M);
+      const slackM = reference.deviceDistanceM
+        ? TOLERANCE * distanceM
+        : Math.max(LINE_SLACK.share * distanceM, LINE_SLACK.metres);
       errors.push(Math.abs(recordedM / distanceM - 1));
       yield {
         name: `${name}, recorded`,

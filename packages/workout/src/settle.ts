@@ -4,6 +4,7 @@ import { stableId } from "./identity";
 import { LIMITS } from "./limits";
 import { resolveUtcOffset, type ZoneHints } from "./time-zone";
 import { type CleanTrack, cleanTrack } from "./track/clean";
+import { withCountedTimesSpread } from "./track/counted-times";
 import { activeMsOf, climbOf, lengthM, type Split, splitsOf } from "./track/measure";
 import { type Outline, outlineOf } from "./track/outline";
 import { inferType } from "./track/steps";
@@ -58,7 +59,8 @@ export function settleWorkout(draft: WorkoutDraft): Settlement {
   const pointCount = draft.track?.lat.length ?? 0;
   if (pointCount > LIMITS.pointsPerWorkout) return { refused: "tooManyPoints" };
 
-  const raw = draft.track && isMostlyTimed(draft.track) ? draft.track : null;
+  const timed = draft.track && isMostlyTimed(draft.track) ? draft.track : null;
+  const raw = timed && draft.type !== "ride" ? withCountedTimesSpread(timed) : timed;
   const type = draft.type ?? (raw ? inferType(raw) : "other");
   const clean = raw && cleanTrack(raw, type);
   const firstMs = usableTime(draft.startMs) ?? clean?.track.timeMs[0];

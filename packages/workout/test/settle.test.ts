@@ -28,6 +28,32 @@ const figuresOf = ({ workout, route }) => [
 ];
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 
+describe("times counted back from the end", () => {
+  /** A point every 12 m for 1,200 m. The first is 400 s before the last, and the rest a second apart. */
+  const counted = (eastM = (index) => 12 * index) =>
+    Array.from({ length: 101 }, (_, index) => ({
+      ...displace(LISBON, eastM(index), 0),
+      timeMs: MAY_MORNING_MS + (index && 300_000 + index * 1000),
+    }));
+
+  test.each([undefined, "run"])("are spread over the whole run, with the type %s", (type) => {
+    const result = settledAlong(counted(), { type });
+    expect(result.workout).toMatchObject({ type: "run", startMs: MAY_MORNING_MS });
+    expect(figuresOf(result)).toEqual([1200, 400, 1]);
+  });
+
+  test.each([
+    ["is said to be one", counted(), "ride"],
+    ["sets off from rest", counted((index) => 12 * Math.max(0, index - 4)), undefined],
+    ["opens with a fix from elsewhere", counted((index) => (index ? 12 * index : -900)), undefined],
+  ])("are left alone in a ride that %s", (_, points, type) => {
+    expect(settledAlong(points, { type }).workout).toMatchObject({
+      type: "ride",
+      activeSeconds: 99,
+    });
+  });
+});
+
 describe("pauses", () => {
   test("a long step that goes nowhere adds no distance, time or line", () => {
     expect(figuresOf(settledAlong(withGap(300, 100)))).toEqual([2000, 500, 2]);
