@@ -1,4 +1,5 @@
 import { displace, seededRandom, settleWorkout, tempoOf } from "@route-receipt/workout";
+import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import { createOdometer } from "./odometer";
@@ -165,4 +166,33 @@ test("the pace follows a change within a minute, and goes at a standstill or wit
   expect(paceAt(260)).toMatch(/^4:1\d$/);
   expect(paceAt(325)).toBeNull();
   expect(paceAt(200, 220)).toBeNull();
+});
+
+test("whatever the fixes, distance never falls and the track's times rise, as health stores demand", () => {
+  const metres = fc.oneof(fc.integer({ min: -6, max: 6 }), fc.integer({ min: -90, max: 90 }));
+  const move = fc.record({
+    seconds: fc.constantFrom(0.2, 1, 1, 1, 3, 40, 200),
+    eastM: metres,
+    northM: metres,
+    accuracyM: fc.constantFrom(0, 5, 5, 50),
+    afterPause: fc.integer({ min: 0, max: 30 }).map((draw) => draw === 30),
+  });
+  fc.assert(
+    fc.property(fc.array(move, { minLength: 1, maxLength: 200, size: "max" }), (moves) => {
+      const odometer = createOdometer("run");
+      let [second, east, north, lap] = [0, 0, 0, 0];
+      for (const { seconds, eastM, northM, accuracyM, afterPause } of moves) {
+        const beforeM = odometer.distanceM();
+        if (afterPause) lap++;
+        odometer.add(
+          fixAt((second += seconds), (east += eastM), (north += northM), accuracyM),
+          lap,
+        );
+        expect(odometer.distanceM()).toBeGreaterThanOrEqual(beforeM);
+      }
+      const timesMs = [...odometer.track().timeMs];
+      expect(timesMs).toEqual([...new Set(timesMs)].sort((a, b) => a - b));
+    }),
+    { numRuns: 60 },
+  );
 });
