@@ -140,6 +140,30 @@ test("one wild fix adds nothing and costs nothing", () => {
   );
 });
 
+test.each([
+  ["standing", 0],
+  ["running", 3],
+])("fixes that bounce off a building add nothing while %s", (_, speed) => {
+  for (const [seconds, sidewaysM] of [
+    [1, 15],
+    [1, 38],
+    [3, 25],
+  ]) {
+    const bounce = (second: number) =>
+      second % 60 >= 30 && second % 60 < 30 + seconds ? sidewaysM : 0;
+    const odometer = travel(600, (second) => speed * second, [() => 0, bounce]);
+    expect(odometer.distanceM()).toBeCloseTo(600 * speed, 0);
+  }
+});
+
+test("a sudden turn at speed is followed", () => {
+  const odometer = createOdometer("ride");
+  for (let second = 0; second <= 120; second++)
+    odometer.add(fixAt(second, 12 * Math.min(second, 60), 12 * Math.max(0, second - 60)), 0);
+  expect(odometer.distanceM()).toBeCloseTo(1440, -1);
+  expect(odometer.track().segmentStarts).toEqual([0]);
+});
+
 test("a first fix from somewhere else is outvoted", () => {
   const odometer = travel(101, (second) => (second === 0 ? 9000 : 3 * second));
   expect(odometer.distanceM()).toBeCloseTo(300, 0);

@@ -21,6 +21,8 @@ const DOUBTFUL_SPEED = 0.6;
 const LONGEST_HELD_MS = 180_000;
 /** This many fixes that agree with each other outvote the route so far. */
 const TRUSTED_STRAYS = 4;
+/** Any later, and the runner has had time for a real turn. */
+const PROMPT_FIX_MS = 1500;
 const PACE_MEMORY_MS = 20_000;
 const PACE_LOST_MS = 15_000;
 
@@ -72,20 +74,24 @@ export function createOdometer(type: WorkoutType): Odometer {
     trail.add(point, false);
   }
 
-  function openSegment(fix: Fix, lap: number): void {
+  function openSegment(fix: Fix, lap: number): Segment {
     if (open) for (const point of endingOf(open)) stepTo(open, point);
     const latest = steadier.see(fix);
     open = { lap, latest, tip: fix, anchor: latest, held: [], recent: null };
     trail.add(fix, true);
+    return open;
   }
 
-  function holdStray(fix: Fix, lap: number): void {
+  /** Strays are dropped if the route comes back to its course. Enough of them are the new course. */
+  function holdStray(segment: Segment, fix: Fix): void {
     const agreeing = strays.length > 0 && judge(strays[strays.length - 1], fix) === "move";
     strays = agreeing ? [...strays, fix] : [fix];
     if (strays.length < TRUSTED_STRAYS) return;
     const [first, ...rest] = strays;
-    openSegment(first, lap);
-    for (const stray of rest) add(stray, lap);
+    strays = [];
+    const isJump = judge(segment.latest.fix, first) === "jump";
+    const carrier = isJump ? openSegment(first, segment.lap) : segment;
+    for (const stray of isJump ? rest : [first, ...rest]) follow(carrier, stray);
   }
 
   /** After a rest only the way out is travel. Without one it was slow going, and all of it counts. */
@@ -130,16 +136,17 @@ export function createOdometer(type: WorkoutType): Odometer {
     if (metresBetween(anchor.mean, segment.latest.mean) >= reachM) countHeld(segment);
   }
 
+  function isStray({ latest }: Segment, fix: Fix): boolean {
+    const isPrompt = fix.timeMs - (strays.at(-1) ?? latest.fix).timeMs <= PROMPT_FIX_MS;
+    return judge(latest.fix, fix) === "jump" || (isPrompt && steadier.isOffCourse(fix, latest));
+  }
+
   function add(fix: Fix, lap: number): void {
-    if (open?.lap !== lap) {
-      strays = [];
-      return openSegment(fix, lap);
-    }
-    const verdict = judge(open.latest.fix, fix);
-    if (verdict === "jump") return holdStray(fix, lap);
+    const segment = open?.lap === lap ? open : null;
+    if (segment && isStray(segment, fix)) return holdStray(segment, fix);
     strays = [];
-    if (verdict === "pause") openSegment(fix, lap);
-    else follow(open, fix);
+    if (segment && judge(segment.latest.fix, fix) !== "pause") follow(segment, fix);
+    else openSegment(fix, lap);
   }
 
   return {

@@ -24,6 +24,9 @@ const JITTERY_WIGGLE = 0.053;
 const LARGEST_WIGGLE = 0.21;
 const PRESUMED_SMOOTH_FIXES = 5;
 
+/** The room around the expected spot: so many errors, and more for each square second since. */
+const COURSE = { errors: 2.5, metresPerSquareSecond: 1 };
+
 /** Jitter that sets in suddenly shows as a swerve, well before it shifts the average. */
 const SWERVE = { acceleration: 4, doubtMs: 3000 };
 
@@ -41,6 +44,8 @@ export type Sighting = {
 export type Steadier = {
   /** Without an earlier sighting, the mean starts afresh. */
   see(fix: Fix, earlier?: Sighting): Sighting;
+  /** Whether a fix lies too far off the runner's course to be believed by itself. */
+  isOffCourse(fix: Fix, earlier: Sighting): boolean;
   /** Where the runner most likely was. */
   best(sighting: Sighting): Fix;
   /** How far a fix may be from the truth. */
@@ -123,6 +128,14 @@ export function createSteadier(): Steadier {
         mean: meanAfter(fix, earlier, elapsedMs),
         swervedAtMs: swerves ? fix.timeMs : earlier.swervedAtMs,
       };
+    },
+    isOffCourse(fix, { fix: last, mean }) {
+      const lagMs = last.timeMs - mean.timeMs;
+      if (lagMs === 0) return false;
+      const expected = towards(mean, last, (fix.timeMs - mean.timeMs) / lagMs);
+      const seconds = (fix.timeMs - last.timeMs) / 1000;
+      const roomM = COURSE.errors * errorM(last) + COURSE.metresPerSquareSecond * seconds ** 2;
+      return metresBetween(expected, fix) > roomM;
     },
     best: (sighting) => (isDoubted(sighting) ? sighting.mean : sighting.fix),
     shortestStepM: (sighting) =>
