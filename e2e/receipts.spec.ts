@@ -3,6 +3,7 @@ import { leg, MAY_MORNING_MS, settled } from "@route-receipt/workout/testing";
 
 import { alphaAt, exportedBy, shareUnlike } from "./support/exports";
 import { healthWorkout, seedHealthStore, waitForImport } from "./support/health";
+import { button } from "./support/locators";
 import { PRO_STORAGE } from "./support/pro";
 import { expect, openApp, test } from "./support/test";
 
@@ -14,7 +15,6 @@ const STRENGTH = healthWorkout({
 });
 const RUN = healthWorkout({ sourceId: "run" }, leg({ metres: 2500 }));
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const paper = (page) => page.getByRole("img", { name: /ROUTE RECEIPT|LEGS/i });
 
 async function openDay(page, launch = {}) {

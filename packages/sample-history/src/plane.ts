@@ -1,9 +1,4 @@
-import {
-  METRES_PER_DEGREE,
-  metresPerDegreeLon,
-  type Position,
-  RADIANS_PER_DEGREE,
-} from "@route-receipt/workout";
+import { eastAndNorthM, type Position, RADIANS_PER_DEGREE } from "@route-receipt/workout";
 
 import type { City, Plot } from "./cities/city";
 
@@ -28,10 +23,10 @@ export function originOf(city: City): Position {
 
 export function readPlot(city: City, plot: Plot): Point[] {
   const origin = originOf(city);
-  return positionsIn(city, plot).map(({ lat, lon }) => ({
-    x: (lon - origin.lon) * metresPerDegreeLon(origin.lat),
-    y: (lat - origin.lat) * METRES_PER_DEGREE,
-  }));
+  return positionsIn(city, plot).map((position) => {
+    const [x, y] = eastAndNorthM(origin, position);
+    return { x, y };
+  });
 }
 
 export function gapM(a: Point, b: Point): number {

@@ -36,6 +36,14 @@ export function displace(from: Position, eastM: number, northM: number): Positio
   };
 }
 
+/** The inverse of `displace`. */
+export function eastAndNorthM(from: Position, to: Position): [number, number] {
+  return [
+    wrapLon(to.lon - from.lon) * metresPerDegreeLon(from.lat),
+    (to.lat - from.lat) * METRES_PER_DEGREE,
+  ];
+}
+
 export function worldX(lon: number): number {
   return (lon / 360 + 0.5) * WORLD_UNITS;
 }

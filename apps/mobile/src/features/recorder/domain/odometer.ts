@@ -74,12 +74,11 @@ export function createOdometer(type: WorkoutType): Odometer {
     trail.add(point, false);
   }
 
-  function openSegment(fix: Fix, lap: number): Segment {
+  function openSegment(fix: Fix, lap: number): void {
     if (open) for (const point of endingOf(open)) stepTo(open, point);
     const latest = steadier.see(fix);
     open = { lap, latest, tip: fix, anchor: latest, held: [], recent: null };
     trail.add(fix, true);
-    return open;
   }
 
   /** Strays are dropped if the route comes back to its course. Enough of them are the new course. */
@@ -89,9 +88,9 @@ export function createOdometer(type: WorkoutType): Odometer {
     if (strays.length < TRUSTED_STRAYS) return;
     const [first, ...rest] = strays;
     strays = [];
-    const isJump = judge(segment.latest.fix, first) === "jump";
-    const carrier = isJump ? openSegment(first, segment.lap) : segment;
-    for (const stray of isJump ? rest : [first, ...rest]) follow(carrier, stray);
+    if (judge(segment.latest.fix, first) === "jump") openSegment(first, segment.lap);
+    else follow(segment, first);
+    for (const stray of rest) follow(open ?? segment, stray);
   }
 
   /** After a rest only the way out is travel. Without one it was slow going, and all of it counts. */
@@ -136,17 +135,18 @@ export function createOdometer(type: WorkoutType): Odometer {
     if (metresBetween(anchor.mean, segment.latest.mean) >= reachM) countHeld(segment);
   }
 
-  function isStray({ latest }: Segment, fix: Fix): boolean {
-    const isPrompt = fix.timeMs - (strays.at(-1) ?? latest.fix).timeMs <= PROMPT_FIX_MS;
-    return judge(latest.fix, fix) === "jump" || (isPrompt && steadier.isOffCourse(fix, latest));
-  }
-
   function add(fix: Fix, lap: number): void {
-    const segment = open?.lap === lap ? open : null;
-    if (segment && isStray(segment, fix)) return holdStray(segment, fix);
+    if (open?.lap !== lap) {
+      strays = [];
+      return openSegment(fix, lap);
+    }
+    const verdict = judge(open.latest.fix, fix);
+    const isPrompt = fix.timeMs - (strays.at(-1) ?? open.latest.fix).timeMs <= PROMPT_FIX_MS;
+    if (verdict === "jump" || (isPrompt && steadier.isOffCourse(fix, open.latest)))
+      return holdStray(open, fix);
     strays = [];
-    if (segment && judge(segment.latest.fix, fix) !== "pause") follow(segment, fix);
-    else openSegment(fix, lap);
+    if (verdict === "pause") openSegment(fix, lap);
+    else follow(open, fix);
   }
 
   return {

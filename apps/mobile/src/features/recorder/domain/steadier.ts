@@ -1,10 +1,4 @@
-import {
-  metresBetween,
-  METRES_PER_DEGREE,
-  metresPerDegreeLon,
-  type Position,
-  wrapLon,
-} from "@route-receipt/workout";
+import { eastAndNorthM, metresBetween, wrapLon } from "@route-receipt/workout";
 
 import type { Fix } from "./fix";
 
@@ -61,13 +55,6 @@ function towards(from: Fix, to: Fix, share: number): Fix {
     lon: wrapLon(from.lon + wrapLon(to.lon - from.lon) * share),
     timeMs: Math.round(from.timeMs + (to.timeMs - from.timeMs) * share),
   };
-}
-
-function eastAndNorthM(from: Position, to: Position): [number, number] {
-  return [
-    wrapLon(to.lon - from.lon) * metresPerDegreeLon(from.lat),
-    (to.lat - from.lat) * METRES_PER_DEGREE,
-  ];
 }
 
 /** How far four fixes are from a line or an even curve: the square of their sidestep, in steps. */
