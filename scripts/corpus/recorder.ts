@@ -37,6 +37,8 @@ function isTransition({ sessions = [] }: Reference, startMs: number): boolean {
  */
 export const checkRecorder: Step = async function* (folder) {
   const errors: number[] = [];
+  // Summed by other software, so it holds even if our own lengths are wrong.
+  const unstated = { recordedM: 0, rawM: 0 };
   for (const [name, reference] of readExpected(folder)) {
     if (!("pointCount" in reference)) continue;
 
@@ -49,6 +51,10 @@ export const checkRecorder: Step = async function* (folder) {
       const slackM = reference.deviceDistanceM
         ? TOLERANCE * distanceM
         : Math.max(LINE_SLACK.share * distanceM, LINE_SLACK.metres);
+      if (!reference.deviceDistanceM) {
+        unstated.recordedM += recordedM;
+        unstated.rawM += reference.computedDistanceM ?? 0;
+      }
       errors.push(Math.abs(recordedM / distanceM - 1));
       yield {
         name: `${name}, recorded`,
@@ -60,7 +66,15 @@ export const checkRecorder: Step = async function* (folder) {
   const tally = `${nearCount} of ${errors.length} within 2%`;
   yield {
     name: "all tracks, recorded",
-    problems: nearCount < 0.99 * errors.length ? [`only ${tally}`] : [],
+    problems: [
+      ...compare(
+        "the unstated total",
+        unstated.recordedM,
+        unstated.rawM,
+        TOLERANCE * unstated.rawM,
+      ),
+      ...(nearCount < 0.99 * errors.length ? [`only ${tally}`] : []),
+    ],
     note: tally,
   };
 };
