@@ -62,6 +62,20 @@ describe("importing files", () => {
     });
   });
 
+  it("corrects a run with counted times that is stored as a ride", async () => {
+    const store = openTestStore();
+    const points = leg({ metres: 1200, speed: 12, everySeconds: 1 });
+    points[0].timeMs -= 300_000;
+    const files = filesOf({ "run.gpx": gpxOf(points) });
+    await importFiles(store, files);
+    const [run] = await readAllWorkouts(store);
+    await saveWorkouts(store, [settledAlong(points, { sourceId: run.sourceId, type: "ride" })]);
+    expect(await readAllWorkouts(store)).toMatchObject([{ type: "ride", activeSeconds: 99 }]);
+
+    await importFiles(store, files);
+    expect(await readAllWorkouts(store)).toMatchObject([{ type: "run", activeSeconds: 400 }]);
+  });
+
   it("keeps what it read before it was stopped, and a second run adds the rest", async () => {
     const store = openTestStore();
     const controller = new AbortController();
