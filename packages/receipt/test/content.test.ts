@@ -142,6 +142,18 @@ test("figures earn their lines", () => {
   expect(textOf(HARD_CASES["30-hours"])).toMatch(/07:30-13:\d\d\+1/);
 });
 
+test.each([
+  ["speeds up", [310, 305, 300, 295], null, true],
+  ["is even", [300, 300, 300, 300], 270, false],
+  ["speeds up, then fades in its last part", [310, 305, 300, 295], 480, false],
+  ["is even, then sprints its last part", [300, 300, 300, 300], 220, true],
+  ["is too short to have halves", [320, 300, 280], 200, false],
+])("a negative split, in a run that %s", (_, wholeSeconds, last900Seconds, isNegative) => {
+  const splits = wholeSeconds.map((seconds) => ({ distanceM: 1000, seconds, partial: false }));
+  if (last900Seconds) splits.push({ distanceM: 900, seconds: last900Seconds, partial: true });
+  expect(/Negative split/.test(textOf({ ...HARD_CASES["due-east"], splits }))).toBe(isNegative);
+});
+
 test("a line of another length is never called the best", () => {
   expect(textOf(HARD_CASES["30-hours"])).toMatch(/^km \d+1-\d+0, .*Fastest$/m);
   expect(textOf(HARD_CASES["busy-day"])).not.toContain("Best");

@@ -80,10 +80,15 @@ export function splitItems(
   };
 }
 
-/** Whether the second half of the whole splits was quicker than the first. */
+/** Whether the second half of the distance took at least a second less, in a run of four whole splits or more. */
 export function isNegativeSplit(splits: readonly Split[]): boolean {
-  const seconds = splits.filter(({ partial }) => !partial).map((split) => split.seconds);
-  const half = Math.floor(seconds.length / 2);
-  const sum = (times: number[]): number => times.reduce((total, time) => total + time, 0);
-  return half >= 2 && sum(seconds.slice(-half)) < sum(seconds.slice(0, half));
+  if (splits.filter(({ partial }) => !partial).length < 4) return false;
+  let toHalfwayM = splits.reduce((total, { distanceM }) => total + distanceM, 0) / 2;
+  let gainedSeconds = 0;
+  for (const { distanceM, seconds } of splits) {
+    const shareInFirstHalf = Math.min(1, Math.max(0, toHalfwayM / distanceM));
+    gainedSeconds += seconds * (2 * shareInFirstHalf - 1);
+    toHalfwayM -= distanceM;
+  }
+  return gainedSeconds >= 1;
 }
